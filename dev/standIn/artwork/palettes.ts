@@ -1,0 +1,191 @@
+/** The six inks of a print. */
+export interface Palette {
+  sky: string;
+  horizon: string;
+  /** Highlights and the title, which always sits on `shadow`. */
+  light: string;
+  accent: string;
+  distance: string;
+  shadow: string;
+}
+
+export const PALETTES = {
+  absinthe: {
+    sky: '#0f5a3c',
+    horizon: '#9cbf4a',
+    light: '#fbf0c4',
+    accent: '#e0342b',
+    distance: '#1f7a48',
+    shadow: '#0b241b',
+  },
+  blush: {
+    sky: '#ee9aa6',
+    horizon: '#fcdcc8',
+    light: '#fff6ea',
+    accent: '#d8385e',
+    distance: '#b0608a',
+    shadow: '#43193f',
+  },
+  cobalt: {
+    sky: '#123c9c',
+    horizon: '#3fa3e0',
+    light: '#fff7dc',
+    accent: '#ffc933',
+    distance: '#1c58b8',
+    shadow: '#0a1645',
+  },
+  crimson: {
+    sky: '#7d0c1e',
+    horizon: '#e2452f',
+    light: '#ffe9cf',
+    accent: '#ffb84d',
+    distance: '#9c1526',
+    shadow: '#1f060d',
+  },
+  daylight: {
+    sky: '#3f9fe0',
+    horizon: '#cdeef7',
+    light: '#fffdf4',
+    accent: '#ff6b3d',
+    distance: '#3a78b8',
+    shadow: '#14284f',
+  },
+  dusk: {
+    sky: '#43256b',
+    horizon: '#fb8a4c',
+    light: '#fff0d4',
+    accent: '#ffd166',
+    distance: '#b23f5c',
+    shadow: '#21112f',
+  },
+  ember: {
+    sky: '#1d0d14',
+    horizon: '#b3301a',
+    light: '#ffe8c2',
+    accent: '#ff9124',
+    distance: '#6e1a1a',
+    shadow: '#10070b',
+  },
+  glacier: {
+    sky: '#a5cfe0',
+    horizon: '#f0f7f7',
+    light: '#ffffff',
+    accent: '#e02d35',
+    distance: '#4e8bb0',
+    shadow: '#0f2942',
+  },
+  gold: {
+    sky: '#17140f',
+    horizon: '#8a6428',
+    light: '#fbeec8',
+    accent: '#eeb63e',
+    distance: '#57401c',
+    shadow: '#0d0b08',
+  },
+  lagoon: {
+    sky: '#0c5c6e',
+    horizon: '#7fd6c0',
+    light: '#fff5da',
+    accent: '#f0503a',
+    distance: '#15868c',
+    shadow: '#08262f',
+  },
+  meadow: {
+    sky: '#74c2b8',
+    horizon: '#f4f0b8',
+    light: '#fffce8',
+    accent: '#f7a633',
+    distance: '#4b9460',
+    shadow: '#12332a',
+  },
+  midnight: {
+    sky: '#0a1433',
+    horizon: '#2c5f9e',
+    light: '#eaf2ff',
+    accent: '#f6c65b',
+    distance: '#1b386e',
+    shadow: '#060a1c',
+  },
+  moss: {
+    sky: '#0c261f',
+    horizon: '#4f9160',
+    light: '#eff7d5',
+    accent: '#cde85c',
+    distance: '#215740',
+    shadow: '#06130f',
+  },
+  mustard: {
+    sky: '#eeb01f',
+    horizon: '#fbe188',
+    light: '#fff9e3',
+    accent: '#d63a22',
+    distance: '#a8661b',
+    shadow: '#231a14',
+  },
+  neon: {
+    sky: '#1c0f4a',
+    horizon: '#e03a90',
+    light: '#fdeeff',
+    accent: '#35e2e6',
+    distance: '#62208c',
+    shadow: '#0e0826',
+  },
+  paper: {
+    sky: '#e6d6b4',
+    horizon: '#f8f0dc',
+    light: '#fffaf0',
+    accent: '#d3321f',
+    distance: '#8d8472',
+    shadow: '#1e1b19',
+  },
+  riviera: {
+    sky: '#f9b08a',
+    horizon: '#ffedc2',
+    light: '#fffaf0',
+    accent: '#f2543d',
+    distance: '#2a9daf',
+    shadow: '#0f3554',
+  },
+  saffron: {
+    sky: '#e8701f',
+    horizon: '#fdd06a',
+    light: '#fff5da',
+    accent: '#b82418',
+    distance: '#bd4e1c',
+    shadow: '#33130e',
+  },
+  silver: {
+    sky: '#2b2f36',
+    horizon: '#aeb4b8',
+    light: '#f7f5ee',
+    accent: '#e23b32',
+    distance: '#555c66',
+    shadow: '#0e1013',
+  },
+  steel: {
+    sky: '#24465e',
+    horizon: '#b4d0d4',
+    light: '#f5f7f0',
+    accent: '#f59a3c',
+    distance: '#3f6c86',
+    shadow: '#0b1a27',
+  },
+  vermilion: {
+    sky: '#d62f1a',
+    horizon: '#f98b3c',
+    light: '#fff1d6',
+    accent: '#ffd04d',
+    distance: '#931c18',
+    shadow: '#220c0c',
+  },
+  violet: {
+    sky: '#261663',
+    horizon: '#9b5fd0',
+    light: '#fff2e2',
+    accent: '#ffb02e',
+    distance: '#4d2c9c',
+    shadow: '#120a33',
+  },
+} satisfies Record<string, Palette>;
+
+export type PaletteName = keyof typeof PALETTES;
