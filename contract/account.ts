@@ -24,6 +24,7 @@ export type Account = z.infer<typeof accountSchema>;
 export const profileSchema = z.object({
   linked: z.boolean().default(false),
   revision: z.number().default(0),
+  pushToken: z.string().nullable().default(null),
   settings: settingsSchema.partial().nullable().catch(null),
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -11,6 +11,10 @@ export const MAX_LIST_DESCRIPTION_LENGTH = 500;
 export const BUILT_IN_LISTS = ['watchlist', 'watched', 'collection'] as const;
 export type BuiltInList = (typeof BUILT_IN_LISTS)[number];
 
+export function isBuiltInList(shelf: Shelf): shelf is BuiltInList {
+  return BUILT_IN_LISTS.some(list => list === shelf);
+}
+
 const customListIdSchema = z.string().regex(/^list-[\w-]{1,40}$/);
 
 /** `unique` is a UUID for a list made in the app, else the list's Trakt id. */

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 
 export const SECOND = 1000;
@@ -14,10 +13,14 @@ export const instantSchema = z.number().int();
 export const daySchema = z.iso.date();
 export type Day = string;
 
-export function localDay(moment: Date | number): Day {
-  return dayjs(moment).format('YYYY-MM-DD');
+export function utcDay(instant: number): Day {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
+export function utcMidnight(day: Day): number {
+  return Date.parse(`${day}T00:00:00Z`);
 }
 
 export function addDays(day: Day, count: number): Day {
-  return localDay(dayjs(day).add(count, 'day').toDate());
+  return utcDay(utcMidnight(day) + count * DAY);
 }

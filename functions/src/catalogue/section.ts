@@ -4,7 +4,7 @@ import {
   type MoviePage,
   moviePageSchema,
 } from '../../../contract/catalogue';
-import { addDays, HOUR, localDay } from '../../../contract/time';
+import { addDays, HOUR, utcDay } from '../../../contract/time';
 import type { CallContext } from '../calls/context';
 import { RELEASE_TYPE } from '../sources/tmdb/releasesReply';
 import { readThrough } from './cache';
@@ -46,7 +46,7 @@ async function loadDated(
   { page, country, language }: RequestOf<'getSection'>,
 ): Promise<MoviePage> {
   const { releaseTypes, firstDay, lastDay } = DATED_SECTIONS[section];
-  const today = localDay(Date.now());
+  const today = utcDay(Date.now());
   const window = {
     from: addDays(today, firstDay),
     to: addDays(today, lastDay),
