@@ -1,0 +1,3 @@
+import { buildDeployableFunctions } from '../release/deployableFunctions';
+
+buildDeployableFunctions();

@@ -1,0 +1,27 @@
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import {
+  connectFirebase,
+  type FirebaseConnection,
+} from '../../src/services/firebase';
+import { HOST, type Ports, PROJECT_ID, urlOf } from '../addresses';
+
+export function connectToEmulators(
+  ports: Ports,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseConnection {
+  const app = initializeApp(
+    { apiKey: 'emulator', projectId: PROJECT_ID },
+    appName,
+  );
+  const firebase = connectFirebase(app, persistence);
+  connectAuthEmulator(firebase.auth, urlOf(ports.auth), {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(firebase.firestore, HOST, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, HOST, ports.functions);
+  return firebase;
+}
