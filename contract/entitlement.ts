@@ -7,7 +7,7 @@ export const PRO_PRODUCT_ID = 'com.reeltally.app.pro';
 export const receiptSchema = z.object({
   store: z.enum(['appStore', 'googlePlay']),
   /** The App Store's transaction id, or Google Play's purchase token. */
-  token: z.string().regex(/^\w[\w.-]{0,999}$/),
+  token: z.string().regex(/^[\w-][\w.-]{0,999}$/),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

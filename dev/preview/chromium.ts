@@ -27,9 +27,27 @@ export async function openPhonePage(
     // `runScript` handles Ctrl-C, after it has stopped the emulators.
     handleSIGINT: false,
   });
-  return browser.newPage({
+  const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     ...options,
   });
+  // The first load waits for Vite to bundle the libraries.
+  page.setDefaultTimeout(120_000);
+  return page;
+}
+
+export function tap(
+  page: Page,
+  name: string | RegExp,
+  role: Parameters<Page['getByRole']>[0] = 'button',
+): Promise<void> {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+export function see(page: Page, text: string): Promise<void> {
+  return page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .waitFor();
 }

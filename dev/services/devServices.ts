@@ -31,7 +31,7 @@ export function createDevSetup(
 ): DevSetup {
   const standInUrl = urlOf(ports.standIn);
   const control = controlClient(standInUrl);
-  const connectivity = createSwitchedConnectivity(true);
+  const connectivity = createSwitchedConnectivity();
 
   function createSwitch(
     label: string,

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   connectFirebase,
@@ -22,6 +23,7 @@ export function connectToEmulators(
     disableWarnings: true,
   });
   connectFirestoreEmulator(firebase.firestore, HOST, ports.firestore);
+  connectLiteEmulator(firebase.firestoreLite, HOST, ports.firestore);
   connectFunctionsEmulator(firebase.functions, HOST, ports.functions);
   return firebase;
 }

@@ -6,13 +6,14 @@ export interface SwitchedConnectivity extends Connectivity {
 }
 
 /** Online or not by a switch. The emulators are local, so the real network is beside the point. */
-export function createSwitchedConnectivity(
-  isOnline: boolean,
-): SwitchedConnectivity {
-  const online = createStore(() => isOnline);
+export function createSwitchedConnectivity(): SwitchedConnectivity {
+  const online = createStore<boolean>(() => true);
   return {
-    isOnline: async () => online.getState(),
-    onChange: online.subscribe,
+    watch(listener) {
+      listener(online.getState());
+      return online.subscribe(listener);
+    },
+    recheck: async () => online.getState(),
     setOnline: value => online.setState(value),
   };
 }

@@ -22,7 +22,7 @@ export function createApi(
   return {
     call: createCall(firebase, isOnline),
     signIn: createSignIn(firebase.auth),
-    libraryRows: createLibraryRows(firebase.firestore),
+    libraryRows: createLibraryRows(firebase.firestoreLite),
     user: createUserDocuments(firebase.firestore),
   };
 }

@@ -76,7 +76,7 @@ export function startRuntime(services: Services): Runtime {
   /** Runs at launch, on reconnecting, in the foreground and in the background. */
   async function catchUp(): Promise<void> {
     localisation.update();
-    stores.network.setState({ isOnline: await connectivity.isOnline() });
+    await connectivity.recheck();
     queryClient.refetchQueries(
       { type: 'active', stale: true },
       { cancelRefetch: false },
@@ -115,7 +115,7 @@ export function startRuntime(services: Services): Runtime {
     reminders.start(),
     followAccount(stores, api),
     keepPushTokenRegistered(stores, api, push),
-    connectivity.onChange(onConnectivity),
+    connectivity.watch(onConnectivity),
     device.onForeground(catchUp),
     () => queryClient.clear(),
   );

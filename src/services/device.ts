@@ -2,8 +2,10 @@ import type { Coordinates } from '../../contract/showtimes';
 import type { Stop } from './clock';
 
 export interface Connectivity {
-  isOnline(): Promise<boolean>;
-  onChange(listener: (isOnline: boolean) => void): Stop;
+  /** Reports the state as soon as it is known, and again on each change. */
+  watch(listener: (isOnline: boolean) => void): Stop;
+  /** Looks again, since iOS reports no change that happens in the background. */
+  recheck(): Promise<unknown>;
 }
 
 export interface DeviceLocale {

@@ -2,6 +2,7 @@ import type { SyncReply } from '../../../contract/sync';
 import { judgeChanges } from './judgeChanges';
 import { readFromTrakt } from './readFromTrakt';
 import type { ReceivedChange } from './receiveChanges';
+import { relistingsAfterPlays } from './relistings';
 import { sendToTrakt } from './sendToTrakt';
 import { commit, type SyncRun } from './syncRun';
 
@@ -18,6 +19,7 @@ export async function runSync(
     await commit(run, reaffirmed);
   }
 
-  const sent = await sendToTrakt(run, toSend);
+  const relistings = await relistingsAfterPlays(run.copy, toSend);
+  const sent = await sendToTrakt(run, [...toSend, ...relistings]);
   return { revision: run.state.revision, outcomes: [...settled, ...sent] };
 }

@@ -1,20 +1,22 @@
 import {
   collection,
   type Firestore,
-  getCountFromServer,
-  getDocsFromServer,
+  getCount,
+  getDocs,
   limit,
   orderBy,
   type Query,
   query,
   startAfter,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
+import { FailureError } from '../../../contract/failure';
 import {
   type Row,
   ROW_COLLECTIONS,
   rowSchema,
 } from '../../../contract/library';
+import { MINUTE } from '../../../contract/time';
 import { toFailureError } from '../client';
 
 const ROWS_PER_PAGE = 500;
@@ -31,12 +33,24 @@ export interface LibraryRows {
   read(range: RevisionRange, onPage: (rows: Row[]) => void): Promise<void>;
 }
 
+/** These requests have no timeout of their own, and one that hung would stall sync. */
+function inTime<T>(request: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new FailureError('unreachable')),
+      MINUTE,
+    );
+    request
+      .then(resolve, (error: unknown) => reject(toFailureError(error)))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 async function readInPages(
   rows: Query,
   onPage: (rows: Row[]) => void,
 ): Promise<void> {
-  // Offline, a plain getDocs would succeed with nothing.
-  const { docs } = await getDocsFromServer(query(rows, limit(ROWS_PER_PAGE)));
+  const { docs } = await inTime(getDocs(query(rows, limit(ROWS_PER_PAGE))));
   onPage(docs.flatMap(row => rowSchema.safeParse(row.data()).data ?? []));
   if (docs.length === ROWS_PER_PAGE) {
     await readInPages(query(rows, startAfter(docs.at(-1))), onPage);
@@ -49,25 +63,23 @@ export function createLibraryRows(firestore: Firestore): LibraryRows {
     read: (rows: Query) => Promise<T>,
   ): Promise<T[]> {
     const results: T[] = [];
-    try {
-      for (const name of ROW_COLLECTIONS) {
-        const rows = query(
-          collection(firestore, 'users', uid, name),
-          where('revision', '>', after),
-          where('revision', '<=', upTo),
-          orderBy('revision'),
-        );
-        results.push(await read(rows));
-      }
-      return results;
-    } catch (error) {
-      throw toFailureError(error);
+    for (const name of ROW_COLLECTIONS) {
+      const rows = query(
+        collection(firestore, 'users', uid, name),
+        where('revision', '>', after),
+        where('revision', '<=', upTo),
+        orderBy('revision'),
+      );
+      results.push(await read(rows));
     }
+    return results;
   }
 
   return {
     async count(range) {
-      const counts = await fromEachCollection(range, getCountFromServer);
+      const counts = await fromEachCollection(range, rows =>
+        inTime(getCount(rows)),
+      );
       return counts.reduce((sum, result) => sum + result.data().count, 0);
     },
     async read(range, onPage) {

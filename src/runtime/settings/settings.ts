@@ -11,13 +11,14 @@ export interface SettingsActions {
 }
 
 export function createSettingsActions(
-  { preferences, session }: Stores,
+  { preferences, session, network }: Stores,
   api: Api,
 ): SettingsActions {
   async function sendUnsent(): Promise<void> {
     const { account } = session.getState();
     const { unsent } = preferences.getState();
-    if (!account || Object.keys(unsent).length === 0) {
+    const { isOnline } = network.getState();
+    if (!account || !isOnline || Object.keys(unsent).length === 0) {
       return;
     }
     try {

@@ -13,14 +13,21 @@ const SCORE_MIX = [
 export interface LibrarySize {
   ratings?: number;
   watchlist?: number;
+  collection?: number;
 }
 
 /** Fills an account with invented films, starting from filler number 0. */
 export function fillLibrary(
   world: TraktWorld,
   account: TraktAccount,
-  { ratings = 0, watchlist = 0 }: LibrarySize,
+  { ratings = 0, watchlist = 0, collection = 0 }: LibrarySize,
 ): void {
+  for (let index = 0; index < collection; index++) {
+    account.collect(
+      world.catalogue.filler(index).traktId,
+      world.now() - index * HOUR,
+    );
+  }
   for (let index = 0; index < ratings; index++) {
     const { traktId } = world.catalogue.filler(index);
     const seenAt = world.now() - 90 * DAY - index * 4 * HOUR;

@@ -1,0 +1,12 @@
+import { runCleanUps } from '../cleanUp';
+
+afterEach(runCleanUps);
+
+// Compiling a module can block a test for longer than a server keeps an idle
+// connection open, so no connection is reused.
+const keepAliveFetch = globalThis.fetch;
+globalThis.fetch = (input, init) => {
+  const request = new Request(input, init);
+  request.headers.set('Connection', 'close');
+  return keepAliveFetch(request);
+};
