@@ -27,6 +27,13 @@ body {
   height: 100%;
 }
 
+/* Covered screens keep their layout, as on a phone. With none, a list finds
+   that all its rows fit, and mounts them. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #phone :is(input, textarea) {
   outline: none;
 }

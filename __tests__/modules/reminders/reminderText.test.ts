@@ -22,12 +22,7 @@ function textFor(releasesByTitle, timeZone = 'UTC') {
       releasesByTitle[movie.title].map(toRelease),
     ]),
   );
-  const outlook = outlookFor(
-    watchlist,
-    { country: 'US', films },
-    'US',
-    '2027-03-01',
-  );
+  const outlook = outlookFor(watchlist, { country: 'US', films }, 'US');
   const text = reminderText(
     outlook,
     createI18n('en-US').t,

@@ -43,7 +43,7 @@ export async function saveFilmReleases(
 }
 
 export function pacedReleaseLookup(tmdb: Tmdb): Tmdb['releases'] {
-  const pace = { limit: REQUESTS_PER_SECOND, interval: SECOND, strict: true };
+  const pace = { limit: 1, interval: SECOND / REQUESTS_PER_SECOND };
   return pThrottle(pace)(tmdb.releases);
 }
 

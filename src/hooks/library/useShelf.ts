@@ -16,6 +16,7 @@ import {
 import { findOn } from '../../modules/library/shelves';
 import type { QueuedChange } from '../../modules/sync/queuedChange';
 import { useRuntime } from '../useRuntime';
+import { useUnhurried } from '../useUnhurried';
 
 /** An entry's kind decides its shelf, so a shelf's name tells what is on it. */
 type EntryOn<Name extends Shelf> = Name extends 'ratings'
@@ -29,16 +30,17 @@ function useLayers(shelf: Shelf): {
   queued?: ReadonlyMap<string, QueuedChange>;
 } {
   const { library, queue } = useRuntime().stores;
-  return {
-    confirmed: useStore(library, state => state.shelves.get(shelf)),
-    queued: useStore(queue, state => state.shelves.get(shelf)),
-  };
+  const confirmed = useStore(library, state => state.shelves.get(shelf));
+  const queued = useStore(queue, state => state.shelves.get(shelf));
+  return useMemo(() => ({ confirmed, queued }), [confirmed, queued]);
 }
 
+/** A whole shelf takes time to arrange, so no tap is made to wait for it. */
 export function useShelf<Name extends Shelf>(
   shelf: Name,
 ): Shown<EntryOn<Name>>[] {
-  const { confirmed, queued } = useLayers(shelf);
+  const layers = useLayers(shelf);
+  const { confirmed, queued } = useUnhurried(layers);
   const shown = useMemo(
     () => overlayShelf(confirmed, queued),
     [confirmed, queued],

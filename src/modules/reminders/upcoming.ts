@@ -1,6 +1,9 @@
+import { groupBy } from '../../../contract/collections';
 import type { MovieSummary } from '../../../contract/movie';
 import type { Release, ReleasesByFilm } from '../../../contract/releases';
 import { addDays, type Day } from '../../../contract/time';
+
+const DAYS_IN_WEEK = 7;
 
 export interface FilmRelease extends Release {
   movie: MovieSummary;
@@ -11,52 +14,49 @@ export interface Outlook {
   watchlistSize: number;
   /** Films whose dates have not reached the phone yet. */
   undatedCount: number;
-  /** From today on, earliest first. */
-  releases: FilmRelease[];
-}
-
-function byDayThenId(a: FilmRelease, b: FilmRelease): number {
-  if (a.day === b.day) {
-    return Number(a.movie.id) - Number(b.movie.id);
-  }
-  return a.day < b.day ? -1 : 1;
+  releasesByDay: Map<Day, FilmRelease[]>;
 }
 
 export function outlookFor(
   watchlist: MovieSummary[],
   dates: { country: string; films: ReleasesByFilm },
   country: string,
-  today: Day,
 ): Outlook {
   // Just after a change of country, no dates are better than the wrong ones.
   const releasesByFilm = dates.country === country ? dates.films : {};
-  const releases = watchlist.flatMap(movie =>
-    (releasesByFilm[String(movie.tmdbId)] ?? [])
-      .filter(release => release.day >= today)
-      .map(release => ({ ...release, movie })),
-  );
-  const undated = watchlist.filter(
-    ({ tmdbId }) => tmdbId && !releasesByFilm[tmdbId],
-  );
+  const releases: FilmRelease[] = [];
+  let undatedCount = 0;
+  for (const movie of watchlist) {
+    const known = movie.tmdbId ? releasesByFilm[movie.tmdbId] : [];
+    undatedCount += known ? 0 : 1;
+    known?.forEach(({ kind, day }) => releases.push({ kind, day, movie }));
+  }
   return {
     watchlistSize: watchlist.length,
-    undatedCount: undated.length,
-    releases: releases.sort(byDayThenId),
+    undatedCount,
+    releasesByDay: groupBy(releases, release => release.day),
   };
+}
+
+function releasesOn(outlook: Outlook, days: Day[]): FilmRelease[] {
+  return days.flatMap(day => outlook.releasesByDay.get(day) ?? []);
 }
 
 /** A week is its first day and the six after. */
 export function releasesInWeek(outlook: Outlook, firstDay: Day): FilmRelease[] {
-  const nextWeek = addDays(firstDay, 7);
-  return outlook.releases.filter(
-    ({ day }) => day >= firstDay && day < nextWeek,
+  const week = Array.from({ length: DAYS_IN_WEEK }, (_, n) =>
+    addDays(firstDay, n),
   );
+  return releasesOn(outlook, week);
 }
 
 export function releasesAfterWeek(
   outlook: Outlook,
   firstDay: Day,
 ): FilmRelease[] {
-  const nextWeek = addDays(firstDay, 7);
-  return outlook.releases.filter(({ day }) => day >= nextWeek);
+  const nextWeek = addDays(firstDay, DAYS_IN_WEEK);
+  const later = [...outlook.releasesByDay.keys()].filter(
+    day => day >= nextWeek,
+  );
+  return releasesOn(outlook, later.sort());
 }

@@ -4,12 +4,12 @@ import type { Api } from '../../api/api';
 import { overlayShelf } from '../../modules/library/overlay';
 import { reminderText } from '../../modules/reminders/reminderText';
 import { outlookFor } from '../../modules/reminders/upcoming';
+import { upcomingSlots } from '../../modules/reminders/weeklyPlan';
 import type { Stop } from '../../services/clock';
 import type { Services } from '../../services/services';
 import type { Stores } from '../../store/stores';
 import { stopAll, watch } from '../../store/watch';
 import { createTurns } from '../../utils/inTurn';
-import { dayIn } from '../../utils/zonedTime';
 import type { Localisation } from '../settings/localisation';
 import { updateReleaseDates } from './releaseDates';
 
@@ -52,37 +52,36 @@ function watchlistIn({ library, queue }: Stores): MovieSummary[] {
 export function createReminders(parts: Parts): Reminders {
   const { stores, api, localisation, push, clock, device } = parts;
   const inTurn = createTurns();
-  /** What the schedule was last built from, to skip a rebuild that changes nothing. */
-  let builtFrom: string | undefined;
+  /** The last schedule as text, to skip a rebuild that would change nothing. */
+  let scheduled: string | undefined;
 
   async function reschedule(): Promise<void> {
-    const { notifyWeekday, notifyHour } =
+    const { notifyWeekday: weekday, notifyHour: hour } =
       stores.preferences.getState().settings;
     const { locale, formats } = localisation.store.getState();
-    const today = dayIn(locale.timeZone, clock.now());
     const dates = stores.releaseDates.getState();
-    const outlook = outlookFor(
-      watchlistIn(stores),
-      dates,
-      locale.country,
-      today,
-    );
+    const outlook = outlookFor(watchlistIn(stores), dates, locale.country);
+    const body = reminderText(outlook, localisation.i18n.t, formats);
+    const timing = {
+      weekday,
+      hour,
+      timeZone: locale.timeZone,
+      now: clock.now(),
+    };
     const isOn = areRemindersOn(stores);
 
-    const inputs = JSON.stringify(
-      isOn && [notifyWeekday, notifyHour, locale, today, outlook],
+    const wanted = JSON.stringify(
+      isOn && upcomingSlots(timing).map(slot => [slot, body(slot.day, false)]),
     );
-    if (inputs === builtFrom) {
+    if (wanted === scheduled) {
       return;
     }
-    builtFrom = inputs;
+    scheduled = wanted;
     try {
-      const body = reminderText(outlook, localisation.i18n.t, formats);
-      await (isOn
-        ? push.scheduleWeekly(notifyWeekday, notifyHour, body)
-        : push.cancel());
+      await (isOn ? push.scheduleWeekly(weekday, hour, body) : push.cancel());
     } catch {
-      builtFrom = undefined;
+      // So that the next refresh tries again.
+      scheduled = undefined;
     }
   }
 
@@ -110,9 +109,11 @@ export function createReminders(parts: Parts): Reminders {
         watch(library, state => state.shelves.get('watchlist'), updateSoon),
         watch(queue, state => state.shelves.get('watchlist'), updateSoon),
         localisation.store.subscribe(updateSoon),
-        session.subscribe(reschedule),
-        preferences.subscribe(reschedule),
-        notifications.subscribe(reschedule),
+        watch(session, state => state.account, reschedule),
+        watch(preferences, state => state.settings.notifyEnabled, reschedule),
+        watch(preferences, state => state.settings.notifyWeekday, reschedule),
+        watch(preferences, state => state.settings.notifyHour, reschedule),
+        watch(notifications, state => state.isPermitted, reschedule),
         // Timers stop in the background, so what is known must be scheduled now.
         device.onBackground(() => {
           reschedule();
