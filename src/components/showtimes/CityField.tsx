@@ -60,6 +60,6 @@ export function CityField({ choice }: { choice: PlaceChoice }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.lg },
+  field: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   locate: { alignSelf: 'flex-start' },
 });

@@ -7,7 +7,6 @@ import { EmptyShelf } from '../../components/lists/EmptyShelf';
 import { EntryList } from '../../components/lists/EntryList';
 import { ListMenu } from '../../components/lists/ListMenu';
 import { SortChips } from '../../components/lists/SortChips';
-import { OwnScore } from '../../components/ratings/OwnScore';
 import { Screen } from '../../components/ui/layout/Screen';
 import { Button } from '../../components/ui/primitives/Button';
 import { Caption } from '../../components/ui/primitives/Caption';
@@ -63,7 +62,6 @@ export function ListScreen({
         whenEmpty={
           <EmptyShelf shelf={isBuiltInList(listId) ? listId : 'custom'} />
         }
-        renderExtra={item => <OwnScore movieId={item.movie.id} />}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MovieSummary } from '../../../contract/movie';
 import { EmptyShelf } from '../../components/lists/EmptyShelf';
@@ -6,7 +6,6 @@ import { EntryList } from '../../components/lists/EntryList';
 import { SortChips } from '../../components/lists/SortChips';
 import { RatingSheet } from '../../components/ratings/RatingSheet';
 import { RatingsSummary } from '../../components/ratings/RatingsSummary';
-import { ScoreButton } from '../../components/ratings/ScoreButton';
 import { Screen } from '../../components/ui/layout/Screen';
 import { Message } from '../../components/ui/primitives/Message';
 import { SearchBox } from '../../components/ui/primitives/SearchBox';
@@ -22,6 +21,10 @@ export function RatingsScreen(): ReactElement {
     movie: MovieSummary;
     isOpen: boolean;
   }>();
+  const openSheet = useCallback(
+    (movie: MovieSummary) => setSheet({ movie, isOpen: true }),
+    [],
+  );
   const hasRatings = view.stats.count > 0;
 
   const header = (
@@ -53,12 +56,7 @@ export function RatingsScreen(): ReactElement {
         rows={view.rows}
         header={hasRatings ? header : null}
         whenEmpty={hasRatings ? noMatch : <EmptyShelf shelf="ratings" />}
-        renderExtra={rating => (
-          <ScoreButton
-            rating={rating}
-            onPress={() => setSheet({ movie: rating.movie, isOpen: true })}
-          />
-        )}
+        onRate={openSheet}
       />
       {sheet && account && (
         <RatingSheet
