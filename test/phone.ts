@@ -80,7 +80,7 @@ export class Phone {
   /** Links an account and waits for its library. */
   async link({ username }: { username: string }) {
     await this.app.account.link(await this.signIn(username));
-    await this.app.sync.refresh();
+    await this.refreshInBackground();
     return this;
   }
 

@@ -62,6 +62,8 @@ export function createFunctions({
         schedule: 'every wednesday 03:00',
         timeoutSeconds: 1800,
         retryCount: 5,
+        minBackoffSeconds: 15 * 60,
+        maxBackoffSeconds: 4 * 60 * 60,
         maxInstances: 1,
       },
       event =>

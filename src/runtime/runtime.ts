@@ -45,6 +45,8 @@ export interface Runtime {
   settings: SettingsActions;
   reminders: Reminders;
   pro: ProActions;
+  /** Sends the queue, retries what may now succeed, and fetches what is new. */
+  refreshLibrary(): Promise<void>;
   stop: Stop;
 }
 
@@ -73,6 +75,13 @@ export function startRuntime(services: Services): Runtime {
     account.loseLink,
   );
 
+  async function refreshLibrary(): Promise<void> {
+    // New changes go first, so that one which keeps failing cannot drag them down.
+    await sync.idle();
+    library.retryPassingFailures();
+    await sync.refresh();
+  }
+
   /** Runs at launch, on reconnecting, in the foreground and in the background. */
   async function catchUp(): Promise<void> {
     localisation.update();
@@ -82,9 +91,8 @@ export function startRuntime(services: Services): Runtime {
       { cancelRefetch: false },
     );
     settings.sendUnsent();
-    library.retryPassingFailures();
     await Promise.all([
-      sync.refresh().then(reminders.refresh),
+      refreshLibrary().then(reminders.refresh),
       reminders.refresh(),
       pro.verifyIfDue(),
     ]);
@@ -135,6 +143,7 @@ export function startRuntime(services: Services): Runtime {
     settings,
     reminders,
     pro,
+    refreshLibrary,
     stop,
   };
 }

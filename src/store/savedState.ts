@@ -23,7 +23,7 @@ const preferencesSchema = z.object({
 const proSchema = z.object({
   entitlement: entitlementSchema.nullable(),
   receipt: receiptSchema.nullable(),
-  /** False on a new install, until the store has said whether Pro is owned. */
+  /** False while the store may yet say that Pro is owned, as after a reinstall. */
   hasAskedStore: z.boolean(),
 });
 

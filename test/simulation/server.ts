@@ -26,7 +26,13 @@ export function createSimulatedServer(
   clock: Clock,
 ) {
   const rows = new Map<string, StoredRow>();
-  let state: SyncState = { revision: 1, stamps: {}, unsure: [], inDoubt: [] };
+  let state: SyncState = {
+    revision: 1,
+    stamps: {},
+    unsureAt: {},
+    inDoubt: [],
+    relistings: [],
+  };
   let savesUntilDeath = Infinity;
   let isLocked = false;
 

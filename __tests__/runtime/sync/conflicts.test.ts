@@ -142,3 +142,24 @@ test('coming to the foreground fetches what changed on the website', async () =>
 
   await eventually(() => expect(phone.rating(movie)).toBe('2 synced'));
 });
+
+test('a website rating hidden by our own write still beats an older one from another phone', async () => {
+  const { phone, trakt } = await linkedPhone({ ratings: 2 });
+  const [ours, contested] = await fillerMovies(2);
+  const offline = await new Phone().launch().link(trakt);
+  offline.connectivity.setOnline(false);
+  offline.clock.offsetMs = -DAY;
+  offline.app.library.rate(contested, 6);
+  const ourWrite = await trakt.holdNextReply('POST /trakt/sync/ratings');
+  phone.app.library.rate(ours, 1);
+  await ourWrite.arrived();
+  await trakt.website('rate', Number(contested.id), 9);
+  await ourWrite.release();
+  await phone.untilAllSent();
+
+  offline.clock.offsetMs = 0;
+  offline.connectivity.setOnline(true);
+  await offline.untilAllSent();
+
+  expect((await trakt.read()).ratings[contested.id].rating).toBe(9);
+});

@@ -142,3 +142,37 @@ test('a library entry that became unreadable is fetched again', async () => {
 
   expect(phone.shelf('ratings')).toHaveLength(3);
 });
+
+describe('with one play that Trakt keeps failing on', () => {
+  async function withFailingPlay() {
+    const { phone, trakt } = await linkedPhone({ ratings: 1 });
+    const [movie, cursed] = await fillerMovies(2);
+    await trakt.fault({
+      match: 'POST /trakt/sync/history',
+      effect: 'refuse',
+      status: 500,
+    });
+    phone.app.library.markWatched(cursed, 'now');
+    await eventually(() =>
+      expect(phone.find('watched', cursed).syncState).toBe('failed'),
+    );
+    return { phone, trakt, movie };
+  }
+
+  test('a rating of another film still goes out', async () => {
+    const { phone, movie } = await withFailingPlay();
+
+    phone.app.library.rate(movie, 2);
+
+    await eventually(() => expect(phone.rating(movie)).toBe('2 synced'));
+  });
+
+  test('a rating from the website still comes in', async () => {
+    const { phone, trakt, movie } = await withFailingPlay();
+    await trakt.website('rate', Number(movie.id), 2);
+
+    phone.device.moveTo('foreground');
+
+    await eventually(() => expect(phone.rating(movie)).toBe('2 synced'));
+  });
+});

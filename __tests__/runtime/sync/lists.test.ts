@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { linkedPhone, Phone } from '../../../test/phone';
 import { fillerMovies } from '../../../test/standIn';
 
@@ -113,4 +114,33 @@ test('an addition to a list that the website deleted fails with that reason', as
   await phone.app.sync.refresh();
 
   expect(phone.queue).toMatchObject([{ failure: { reason: 'listMissing' } }]);
+});
+
+test('an older deletion does not destroy what the website added to the list since', async () => {
+  const { phone, trakt } = await linkedPhone();
+  const [movie] = await fillerMovies(1);
+  const remoteId = await trakt.website('createList', 'Growing');
+  await phone.app.sync.refresh();
+  phone.connectivity.setOnline(false);
+  phone.app.library.remove(phone.shelf('lists')[0].entry);
+  // Trakt's stamps count whole seconds.
+  await sleep(1000);
+  await trakt.website('addToList', remoteId, Number(movie.id));
+
+  phone.connectivity.setOnline(true);
+  await phone.untilAllSent();
+
+  expect((await trakt.read()).lists).toHaveLength(1);
+});
+
+test('a list that Trakt cannot serve does not hold up a rating', async () => {
+  const { phone, trakt } = await linkedPhone({ ratings: 1 });
+  const [movie] = await fillerMovies(1);
+  await trakt.website('createList', 'Broken');
+  await trakt.fault({ match: '/items/movie', effect: 'refuse', status: 500 });
+
+  phone.app.library.rate(movie, 2);
+  await phone.untilAllSent();
+
+  expect(phone.rating(movie)).toBe('2 synced');
 });

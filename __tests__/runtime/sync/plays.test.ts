@@ -1,3 +1,4 @@
+import { eventually } from '../../../test/eventually';
 import { linkedPhone, Phone } from '../../../test/phone';
 import { createTraktAccount, fillerMovies } from '../../../test/standIn';
 
@@ -100,19 +101,41 @@ test('a film marked watched and kept on the watchlist is still on Trakt’s watc
   });
 });
 
-test('a film stays on the watchlist when its play gets through only at the second try', async () => {
+test.each([
+  [
+    'the play is refused once',
+    { match: 'POST /trakt/sync/history', effect: 'refuse' },
+  ],
+  [
+    'the play’s reply is lost',
+    { match: 'POST /trakt/sync/history', effect: 'loseReply' },
+  ],
+  [
+    'putting it back is refused once',
+    { match: 'POST /trakt/sync/watchlist', effect: 'refuse' },
+  ],
+])('a watched film stays on the watchlist when %s', async (_, fault) => {
   const { phone, trakt } = await linkedPhone({ watchlist: 1 });
   const [movie] = await fillerMovies(1);
-  await trakt.fault({
-    match: 'POST /trakt/sync/history',
-    effect: 'refuse',
-    times: 1,
-  });
+  await trakt.fault({ ...fault, times: 1 });
 
   phone.app.library.markWatched(movie, 'now');
   await phone.untilAllSent();
 
-  expect((await trakt.read()).watchlist).toEqual([Number(movie.id)]);
+  await eventually(async () =>
+    expect((await trakt.read()).watchlist).toEqual([Number(movie.id)]),
+  );
+});
+
+test('marking a film that the website has just marked does not put it back on the watchlist', async () => {
+  const { phone, trakt } = await linkedPhone({ watchlist: 1 });
+  const [movie] = await fillerMovies(1);
+  await trakt.website('addPlay', Number(movie.id));
+
+  phone.app.library.markWatched(movie, 'now');
+  await phone.untilAllSent();
+
+  expect((await trakt.read()).watchlist).toEqual([]);
 });
 
 test('a play added on the website takes the film off the phone’s watchlist too', async () => {

@@ -64,7 +64,8 @@ async function saveLink(
     // even after the user's data has been deleted.
     revision: Date.now(),
     stamps: {},
-    unsure: [],
+    unsureAt: {},
+    relistings: previous.get('sync.relistings') ?? [],
     inDoubt: previous.get('sync.inDoubt') ?? [],
   };
   const profile = { formatVersion: FORMAT_VERSION, linked: true };

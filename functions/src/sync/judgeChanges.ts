@@ -1,8 +1,8 @@
 import { type Entry, keyOf } from '../../../contract/library';
 import type { Outcome } from '../../../contract/sync';
-import type { DraftRow, StoredRow } from './libraryCopy';
+import type { DraftRow, LibraryCopy, StoredRow } from './libraryCopy';
 import { failedWith, settledAs } from './outcomes';
-import type { ReceivedChange } from './receiveChanges';
+import { deletesList, type ReceivedChange } from './receiveChanges';
 
 export interface Judgement {
   /** Outcomes of the changes that need no write to Trakt. */
@@ -67,17 +67,24 @@ function reaffirm(
 }
 
 /** Holds each change against our up-to-date copy and decides its fate. */
-export function judgeChanges(
+export async function judgeChanges(
+  copy: LibraryCopy,
   changes: ReceivedChange[],
-  stored: StoredRow[],
-): Judgement {
+): Promise<Judgement> {
+  const stored = await copy.findRows(changes.map(({ address }) => address));
   const rows = new Map(stored.map(row => [keyOf(row), row]));
   const judgement: Judgement = { settled: [], reaffirmed: [], toSend: [] };
 
   for (const change of changes) {
     const row = rows.get(keyOf(change.address));
     const standing = row?.entry ?? null;
-    if (row && !isLaterThan(row, change)) {
+    // Deleting a list also overrules whatever was added to it.
+    const items = deletesList(change)
+      ? await copy.readShelf(change.address.id)
+      : [];
+    const rivals = [row, ...items.filter(item => item.entry)];
+
+    if (rivals.some(rival => rival && !isLaterThan(rival, change))) {
       judgement.settled.push(settledAs(change, standing));
     } else if (row && deletesUnseenPlays(row, change)) {
       judgement.settled.push(failedWith(change, { reason: 'morePlays' }));

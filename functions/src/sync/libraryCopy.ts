@@ -1,4 +1,5 @@
 import type { Address, Entry, Row, Shelf } from '../../../contract/library';
+import type { ReceivedChange } from './receiveChanges';
 
 /** Who made a row what it is, and when. All times are by the server's clock. */
 export interface Origin {
@@ -30,9 +31,11 @@ export interface SyncState {
   revision: number;
   /** Trakt's stamp on each shelf when our copy last matched it. */
   stamps: Record<Shelf, number>;
-  /** Shelves whose stamp may hide a change. An idle sync reads them again. */
-  unsure: Shelf[];
+  /** Shelves whose stamp may hide a change, with the latest it can have been made. */
+  unsureAt: Record<Shelf, number>;
   inDoubt: Doubt[];
+  /** Films to put back on the watchlist after our plays; see relistings.ts. */
+  relistings: ReceivedChange[];
 }
 
 /** Our copy of one user's Trakt library. */

@@ -6,6 +6,7 @@ import {
 import { SECOND } from '../../../contract/time';
 import type { Reading } from '../sources/trakt/allPages';
 import type { Stamped } from '../sources/trakt/libraryReader';
+import { dueShelves, type IsDue } from './dueShelves';
 import type { DraftRow, SyncState } from './libraryCopy';
 import type { ReceivedChange } from './receiveChanges';
 import { reconcile, withOurListIds } from './reconcile';
@@ -14,20 +15,18 @@ import { commit, readCustomLists, saveState, type SyncRun } from './syncRun';
 /** Stamps count whole seconds, so a write can still land under one this young. */
 const STAMP_SETTLES_MS = 2 * SECOND;
 
-type IsDue = (shelf: Shelf, stamp: number) => boolean;
-
 /** Records a finished read of a shelf that bore `stamp`. */
 function markRead(
-  { stamps, unsure }: SyncState,
+  { state, clock }: SyncRun,
   shelf: Shelf,
   stamp: number,
   isSure: boolean,
 ): Partial<SyncState> {
-  const others = unsure.filter(other => other !== shelf);
-  return {
-    stamps: { ...stamps, [shelf]: stamp },
-    unsure: isSure ? others : [...others, shelf],
-  };
+  const unsureAt = { ...state.unsureAt, [shelf]: clock.now() };
+  if (isSure) {
+    delete unsureAt[shelf];
+  }
+  return { stamps: { ...state.stamps, [shelf]: stamp }, unsureAt };
 }
 
 function isSettled(run: SyncRun, stamp: number): boolean {
@@ -59,12 +58,7 @@ async function readShelf(
 ): Promise<void> {
   const wasSettled = isSettled(run, stamp);
   const reading = await read();
-  const update = markRead(
-    run.state,
-    shelf,
-    stamp,
-    wasSettled && reading.isWhole,
-  );
+  const update = markRead(run, shelf, stamp, wasSettled && reading.isWhole);
   await commitReading(run, shelf, reading, update);
 }
 
@@ -92,37 +86,17 @@ async function readListsAndTheirItems(
 
   // This stamp covers the items too, so it is saved after all of them.
   const isSure =
-    wasSettled &&
-    lists.every(list => !run.state.unsure.includes(list.entry.id));
-  await saveState(run, markRead(run.state, 'lists', stamp, isSure));
+    wasSettled && lists.every(list => !run.state.unsureAt[list.entry.id]);
+  await saveState(run, markRead(run, 'lists', stamp, isSure));
 }
 
-/**
- * Unsure shelves wait for an idle sync, so that a run of taps reads nothing.
- * Deleting plays cannot be undone, so that does not wait.
- */
-function shelvesToCheck(
-  { unsure }: SyncState,
-  changes: ReceivedChange[],
-): Shelf[] {
-  if (changes.length === 0) {
-    return unsure;
-  }
-  const deletesPlays = changes.some(
-    ({ action, address }) => action === 'remove' && address.shelf === 'watched',
-  );
-  return deletesPlays ? unsure.filter(shelf => shelf === 'watched') : [];
-}
-
-/** Asks Trakt what changed, and brings just those shelves into our copy. */
+/** Asks Trakt what changed, and brings the shelves that matter into our copy. */
 export async function readFromTrakt(
   run: SyncRun,
   changes: ReceivedChange[],
 ): Promise<void> {
   const stamps = await run.reader.stamps();
-  const toCheck = shelvesToCheck(run.state, changes);
-  const isDue: IsDue = (shelf, stamp) =>
-    run.state.stamps[shelf] !== stamp || toCheck.includes(shelf);
+  const isDue = dueShelves(run.state, changes);
 
   if (isDue('ratings', stamps.ratings)) {
     await readShelf(run, 'ratings', stamps.ratings, run.reader.ratings);

@@ -11,6 +11,14 @@ export interface ReceivedChange extends Change {
   installationId: string;
 }
 
+export function addsPlay({ action, address }: ReceivedChange): boolean {
+  return action === 'save' && address.shelf === 'watched';
+}
+
+export function deletesList({ action, address }: ReceivedChange): boolean {
+  return action === 'remove' && address.shelf === 'lists';
+}
+
 function withDate(entry: Entry, correct: (date: number) => number): Entry {
   switch (entry.kind) {
     case 'rating':

@@ -1,38 +1,61 @@
-import type { LibraryCopy } from './libraryCopy';
-import type { ReceivedChange } from './receiveChanges';
+import { uniqueBy } from '../../../contract/collections';
+import { type Outcome, severityOf } from '../../../contract/sync';
+import { addsPlay, type ReceivedChange } from './receiveChanges';
+import { saveState, type SyncRun } from './syncRun';
+
+// A play takes its film off Trakt's watchlist, but our toggles are independent,
+// so each play that we send is followed by putting its film back.
 
 /** Lower than any tap's, so a phone takes the row and settles no change by it. */
 const NO_TAP = 0;
 
-/**
- * A play takes its film off Trakt's watchlist, so phones queue an addition after
- * it. This covers an entry that the phone has not seen yet, as in its first sync.
- */
-export async function relistingsAfterPlays(
-  copy: LibraryCopy,
-  changes: ReceivedChange[],
+/** Saves what is owed before any play is sent, so that a later run can make it good. */
+export async function oweRelistings(
+  run: SyncRun,
+  toSend: ReceivedChange[],
 ): Promise<ReceivedChange[]> {
   const plays = new Map(
-    changes
-      .filter(
-        ({ action, address }) =>
-          action === 'save' && address.shelf === 'watched',
-      )
-      .map(play => [play.address.id, play]),
+    toSend.filter(addsPlay).map(play => [play.address.id, play]),
   );
-  for (const { address } of changes) {
-    if (address.shelf === 'watchlist') {
-      plays.delete(address.id);
-    }
-  }
-
-  const listed = await copy.findRows(
+  const listed = await run.copy.findRows(
     [...plays.keys()].map(id => ({ shelf: 'watchlist', id })),
   );
-  return listed.flatMap(({ shelf, id, entry }) => {
+  const newlyOwed = listed.flatMap(({ shelf, id, entry, origin }) => {
     const play = plays.get(id);
+    const address = { shelf, id };
     return play && entry
-      ? { ...play, entry, address: { shelf, id }, sequence: NO_TAP }
+      ? { ...play, entry, address, tappedAt: origin.actedAt, sequence: NO_TAP }
       : [];
   });
+
+  const decidedByUser = new Set(
+    toSend.flatMap(({ address }) =>
+      address.shelf === 'watchlist' ? address.id : [],
+    ),
+  );
+  const owed = uniqueBy(
+    [...run.state.relistings, ...newlyOwed],
+    ({ address }) => address.id,
+  );
+  const relistings = owed.filter(
+    ({ address }) => !decidedByUser.has(address.id),
+  );
+  if (owed.length > 0) {
+    await saveState(run, { relistings });
+  }
+  return relistings;
+}
+
+/** They all travel in one write, so one outcome speaks for them all. */
+export async function settleRelistings(
+  run: SyncRun,
+  outcomes: Outcome[],
+): Promise<void> {
+  const outcome = outcomes.find(({ sequence }) => sequence === NO_TAP);
+  if (
+    outcome &&
+    ('row' in outcome || severityOf(outcome.failure) === 'final')
+  ) {
+    await saveState(run, { relistings: [] });
+  }
 }

@@ -2,7 +2,7 @@ import type { SyncReply } from '../../../contract/sync';
 import { judgeChanges } from './judgeChanges';
 import { readFromTrakt } from './readFromTrakt';
 import type { ReceivedChange } from './receiveChanges';
-import { relistingsAfterPlays } from './relistings';
+import { oweRelistings, settleRelistings } from './relistings';
 import { sendToTrakt } from './sendToTrakt';
 import { commit, type SyncRun } from './syncRun';
 
@@ -13,13 +13,14 @@ export async function runSync(
 ): Promise<SyncReply> {
   await readFromTrakt(run, changes);
 
-  const stored = await run.copy.findRows(changes.map(({ address }) => address));
-  const { settled, reaffirmed, toSend } = judgeChanges(changes, stored);
+  const { settled, reaffirmed, toSend } = await judgeChanges(run.copy, changes);
   if (reaffirmed.length > 0) {
     await commit(run, reaffirmed);
   }
 
-  const relistings = await relistingsAfterPlays(run.copy, toSend);
+  const relistings = await oweRelistings(run, toSend);
   const sent = await sendToTrakt(run, [...toSend, ...relistings]);
+  await settleRelistings(run, sent);
+
   return { revision: run.state.revision, outcomes: [...settled, ...sent] };
 }

@@ -1,31 +1,21 @@
 import { FailureError } from '../../../contract/failure';
-import { isCustomListId, type Shelf } from '../../../contract/library';
+import type { Shelf } from '../../../contract/library';
 import { type Outcome, severityOf } from '../../../contract/sync';
+import { shelvesTouchedBy } from './dueShelves';
 import { type Group, groupChanges } from './groupChanges';
 import { type Origin, valueOf } from './libraryCopy';
 import { failedWith, settledAs } from './outcomes';
-import type { ReceivedChange } from './receiveChanges';
+import { addsPlay, type ReceivedChange } from './receiveChanges';
 import { commit, saveState, type SyncRun } from './syncRun';
 import { expectedEntry, writeGroup } from './writeGroup';
 
-/** The shelves whose stamps Trakt may move when we write this group. */
-function shelvesMovedBy([{ address }]: Group): Shelf[] {
-  if (isCustomListId(address.shelf)) {
-    return [address.shelf, 'lists'];
-  }
-  return address.shelf === 'watched'
-    ? ['watched', 'watchlist']
-    : [address.shelf];
-}
-
 function originOf(change: ReceivedChange, sentAt: number): Origin {
-  const { action, address, tappedAt, installationId, sequence } = change;
-  const addsPlay = action === 'save' && address.shelf === 'watched';
+  const { tappedAt, installationId, sequence } = change;
   return {
     actedAt: tappedAt,
     arrivedAt: sentAt,
     author: { installationId, sequence },
-    playAddedBy: addsPlay ? installationId : null,
+    playAddedBy: addsPlay(change) ? installationId : null,
   };
 }
 
@@ -34,24 +24,25 @@ function originOf(change: ReceivedChange, sentAt: number): Origin {
  * make the next run read those shelves, and the note tells it the write is ours.
  */
 function noteDoubt(run: SyncRun, group: Group, sentAt: number): Promise<void> {
-  const moved = shelvesMovedBy(group);
+  const moved = shelvesTouchedBy(group[0]);
+  const doubts = group.map(change => ({
+    ...change.address,
+    value: valueOf(expectedEntry(change)),
+    origin: originOf(change, sentAt),
+  }));
   return saveState(run, {
     stamps: Object.fromEntries(
       Object.entries(run.state.stamps).filter(
         ([shelf]) => !moved.includes(shelf),
       ),
     ),
-    inDoubt: group.map(change => ({
-      ...change.address,
-      value: valueOf(expectedEntry(change)),
-      origin: originOf(change, sentAt),
-    })),
+    inDoubt: [...run.state.inDoubt, ...doubts],
   });
 }
 
 async function sendGroup(run: SyncRun, group: Group): Promise<Outcome[]> {
   const sentAt = run.clock.now();
-  const noDoubt = { stamps: run.state.stamps, inDoubt: [] };
+  const beforeDoubt = { stamps: run.state.stamps, inDoubt: run.state.inDoubt };
   await noteDoubt(run, group, sentAt);
 
   const written = await writeGroup(run, group).catch(async (error: unknown) => {
@@ -60,7 +51,7 @@ async function sendGroup(run: SyncRun, group: Group): Promise<Outcome[]> {
       error instanceof FailureError &&
       severityOf(error.failure) !== 'passing'
     ) {
-      await saveState(run, noDoubt);
+      await saveState(run, beforeDoubt);
     }
     throw error;
   });
@@ -72,7 +63,7 @@ async function sendGroup(run: SyncRun, group: Group): Promise<Outcome[]> {
       entry,
       origin: originOf(change, sentAt),
     }));
-  await commit(run, rows, noDoubt);
+  await commit(run, rows, beforeDoubt);
 
   return written.map(({ change, entry, refusal }) =>
     refusal
@@ -93,7 +84,10 @@ async function adoptStamps(run: SyncRun, shelves: Shelf[]): Promise<void> {
   );
   await saveState(run, {
     stamps: { ...run.state.stamps, ...Object.fromEntries(adopted) },
-    unsure: [...new Set([...run.state.unsure, ...shelves])],
+    unsureAt: {
+      ...run.state.unsureAt,
+      ...Object.fromEntries(shelves.map(shelf => [shelf, run.clock.now()])),
+    },
   });
 }
 
@@ -129,7 +123,7 @@ export async function sendToTrakt(
   }
 
   if (groups.length > 0) {
-    await adoptStamps(run, groups.flatMap(shelvesMovedBy));
+    await adoptStamps(run, changes.flatMap(shelvesTouchedBy));
   }
   return outcomes;
 }

@@ -33,6 +33,8 @@ export function useStartCheckIn(): UseMutationResult<
       }
       const current = await runtime.api.call('checkIn', request);
       runtime.stores.checkIn.setState({ current });
+      // A check-in is a play, and cancelling takes it back.
+      runtime.sync.refresh();
     },
   });
 }
@@ -41,6 +43,9 @@ export function useCancelCheckIn(): UseMutationResult<void, Error, void> {
   const runtime = useRuntime();
   return useMutation({
     mutationFn: () => cancelCheckIn(runtime),
+    onSuccess() {
+      runtime.sync.refresh();
+    },
     onError: useNoticeOfFailure(),
   });
 }

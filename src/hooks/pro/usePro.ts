@@ -10,7 +10,7 @@ export function useIsPro(): boolean {
   return useIsBefore(useStore(pro, state => proEndsAt(state.entitlement)));
 }
 
-/** After a reinstall, ads wait until the store has said that Pro is not owned. */
+/** Ads wait until the store has had its chance to say that Pro is owned. */
 export function useShowsAds(): boolean {
   const hasAsked = useStore(
     useRuntime().stores.pro,

@@ -22,9 +22,5 @@ export function useIsFirstSync(): boolean {
 }
 
 export function usePullToSync(): ReactElement<RefreshControlProps> {
-  const { library, sync } = useRuntime();
-  return usePullToRefresh(() => {
-    library.retryPassingFailures();
-    return sync.refresh();
-  });
+  return usePullToRefresh(useRuntime().refreshLibrary);
 }

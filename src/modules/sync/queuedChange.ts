@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type Failure, failureSchema } from '../../../contract/failure';
+import { entryKey, keyOf } from '../../../contract/library';
 import {
   changeSchema,
   MAX_BATCH_SIZE,
@@ -38,16 +39,31 @@ export function inTapOrder(queue: QueuedChange[]): QueuedChange[] {
   return [...queue].sort((a, b) => a.change.sequence - b.change.sequence);
 }
 
-/**
- * Changes that failed on a passing fault ride along with pending ones, which
- * may depend on them: a rating on its play, or an item on its new list.
- */
-export function nextBatch(queue: QueuedChange[]): QueuedChange[] {
-  if (queue.every(hasFailed)) {
-    return [];
+/** A rating needs its film's play, and an item its list. */
+function prerequisiteKey({ change: { entry } }: QueuedChange): string | null {
+  switch (entry.kind) {
+    case 'rating':
+      return keyOf({ shelf: 'watched', id: entry.movie.id });
+    case 'item':
+      return keyOf({ shelf: 'lists', id: entry.listId });
+    case 'list':
+      return null;
   }
-  const sendable = queue.filter(queued => !isRefused(queued));
-  return inTapOrder(sendable).slice(0, MAX_BATCH_SIZE);
+}
+
+/** The oldest pending changes. Each brings along what it needs, even if that has failed. */
+export function nextBatch(queue: QueuedChange[]): QueuedChange[] {
+  const sendable = new Map<string | null, QueuedChange>(
+    queue
+      .filter(queued => !isRefused(queued))
+      .map(queued => [entryKey(queued.change.entry), queued]),
+  );
+  const pending = inTapOrder(queue.filter(queued => !hasFailed(queued)));
+  const batch = pending.flatMap(queued => [
+    sendable.get(prerequisiteKey(queued)) ?? queued,
+    queued,
+  ]);
+  return [...new Set(batch)].slice(0, MAX_BATCH_SIZE);
 }
 
 /** 2 s, 4 s, 8 s and so on, unless the server named a time. */

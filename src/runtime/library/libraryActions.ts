@@ -70,18 +70,6 @@ export function createLibraryActions(
     queue.getState().put([{ change, attempts: 0, failure: null }]);
   }
 
-  function save(entry: Entry, tappedAt: number): void {
-    enqueue('save', entry, tappedAt);
-    // Trakt takes a watched film off the watchlist, but our toggles are
-    // independent, so it is put back after the play.
-    if (entry.kind === 'item' && entry.listId === 'watched') {
-      const listed = find({ shelf: 'watchlist', id: entry.movie.id });
-      if (listed) {
-        enqueue('save', listed.entry, tappedAt);
-      }
-    }
-  }
-
   function saveItem(
     listId: string,
     movie: MovieSummary,
@@ -99,7 +87,7 @@ export function createLibraryActions(
       addedAt: date === 'now' ? now : null,
       plays: confirmed?.kind === 'item' ? confirmed.plays : 0,
     };
-    save(item, now);
+    enqueue('save', item, now);
   }
 
   /** Changes to the items of a list that is gone could only fail. */
@@ -124,7 +112,8 @@ export function createLibraryActions(
     find,
     rate(movie, score) {
       const ratedAt = clock.now();
-      save(
+      enqueue(
+        'save',
         { kind: 'rating', movie: summaryOf(movie), score, ratedAt },
         ratedAt,
       );
@@ -138,14 +127,14 @@ export function createLibraryActions(
         remoteId: null,
         createdAt: now,
       };
-      save({ ...list, ...fields, kind: 'list' }, now);
+      enqueue('save', { ...list, ...fields, kind: 'list' }, now);
       return list.id;
     },
     remove(entry) {
       enqueue('remove', entry, clock.now());
       dropOrphanedItems(entry);
     },
-    restore: entry => save(entry, clock.now()),
+    restore: entry => enqueue('save', entry, clock.now()),
     retry,
     retryPassingFailures: () =>
       retry(

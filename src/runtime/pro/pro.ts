@@ -23,6 +23,10 @@ export function createProActions(
   { billing, clock }: Services,
 ): ProActions {
   let nextCheckAt = 0;
+  // After a week away, Pro has run out only for want of asking.
+  if (pro.getState().entitlement?.isPro) {
+    pro.setState({ hasAskedStore: false });
+  }
 
   async function redeem(receipt: Receipt): Promise<PurchaseOutcome> {
     // Saved first, so a purchase outlives a verification that does not get through.

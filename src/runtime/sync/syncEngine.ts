@@ -4,6 +4,7 @@ import { everythingOn } from '../../modules/library/shelves';
 import {
   MAX_ATTEMPTS,
   nextBatch,
+  type QueuedChange,
   retryDelayMs,
 } from '../../modules/sync/queuedChange';
 import type { Stop } from '../../services/clock';
@@ -16,10 +17,18 @@ import { isStillLinked, type SyncStep, type SyncTools } from './syncStep';
 export interface SyncEngine {
   /** From now on, whatever is queued gets sent. */
   start(): Stop;
+  /** Settles once the engine has done what it can for now. */
+  idle(): Promise<void>;
   /** Sends the queue, then fetches what changed elsewhere. Never rejects. */
   refresh(): Promise<void>;
   /** Tells the engine that the server has reached a revision. */
   notice(revision: number): void;
+}
+
+interface Task {
+  run(): Promise<void>;
+  /** Stops it coming up again, until something asks for it anew. */
+  giveUp?(): void;
 }
 
 /**
@@ -38,23 +47,39 @@ export function createSyncEngine(
   let setbacksInARow = 0;
   let cancelPause: Stop | undefined;
 
-  /** Does the most urgent thing. Returns false when there was nothing to do. */
-  async function takeStep(step: SyncStep): Promise<boolean> {
+  async function send(step: SyncStep, batch: QueuedChange[]): Promise<void> {
+    const revision = await sendBatch(step, batch).catch((error: unknown) => {
+      // A run that stopped partway may have left work that no change of ours asks for.
+      wantsRefresh = true;
+      throw error;
+    });
+    if (isStillLinked(step)) {
+      serverRevision = Math.max(serverRevision, revision);
+      // Only a sync with nothing to send looks for every kind of change.
+      wantsRefresh &&= batch.length > 0;
+      stores.syncStatus.setState({ problem: null });
+    }
+  }
+
+  function mostUrgentTask(step: SyncStep): Task | null {
     const batch = nextBatch(everythingOn(stores.queue.getState().shelves));
-    if (batch.length > 0 || wantsRefresh) {
-      const revision = await sendBatch(step, batch);
-      if (isStillLinked(step)) {
-        serverRevision = Math.max(serverRevision, revision);
-        // Only a sync with nothing to send looks for every kind of change.
-        wantsRefresh &&= batch.length > 0;
-      }
-      return true;
+    if (batch.length > 0) {
+      // Each change counts its own attempts, and gives up by itself.
+      return { run: () => send(step, batch) };
+    }
+    if (wantsRefresh) {
+      return {
+        run: () => send(step, []),
+        giveUp: () => (wantsRefresh = false),
+      };
     }
     if (serverRevision > stores.library.getState().revision) {
-      await pullRows(step, serverRevision);
-      return true;
+      return {
+        run: () => pullRows(step, serverRevision),
+        giveUp: () => (serverRevision = 0),
+      };
     }
-    return false;
+    return null;
   }
 
   function endPause(): void {
@@ -62,7 +87,7 @@ export function createSyncEngine(
     cancelPause = undefined;
   }
 
-  function handleSetback(failure: Failure): void {
+  function handleSetback(task: Task, failure: Failure): void {
     if (severityOf(failure) === 'unlinked') {
       onUnlinked();
       return;
@@ -72,9 +97,7 @@ export function createSyncEngine(
     }
     setbacksInARow += 1;
     if (severityOf(failure) !== 'wait' && setbacksInARow >= MAX_ATTEMPTS) {
-      // Queued changes count their own attempts. The rest waits to be asked again.
-      wantsRefresh = false;
-      serverRevision = 0;
+      task.giveUp?.();
       setbacksInARow = 0;
       stores.syncStatus.setState({ problem: failure });
     }
@@ -93,15 +116,16 @@ export function createSyncEngine(
 
   async function workUntilIdle(): Promise<void> {
     for (let step = currentStep(); step; step = currentStep()) {
+      const task = mostUrgentTask(step);
+      if (!task) {
+        return;
+      }
       try {
-        if (!(await takeStep(step))) {
-          return;
-        }
+        await task.run();
         setbacksInARow = 0;
-        stores.syncStatus.setState({ problem: null });
       } catch (error) {
         if (isStillLinked(step)) {
-          handleSetback(failureOf(error));
+          handleSetback(task, failureOf(error));
         }
       }
     }
@@ -130,6 +154,7 @@ export function createSyncEngine(
         },
       );
     },
+    idle: work,
     refresh: () =>
       inTurn(() => {
         wantsRefresh = true;
