@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DAY } from '../../contract/time';
+import { Phone } from '../../test/phone';
 import {
   openMovie,
   restartApp,
@@ -9,8 +10,8 @@ import {
 } from '../../test/screens';
 import { addMovie } from '../../test/standIn';
 
-async function openInception() {
-  const phone = showApp();
+async function openInception(phone = new Phone()) {
+  showApp(phone.launch());
   await tap(/^Inception/);
   await screen.findByText('Directed by Christopher Nolan');
   return phone;
@@ -80,9 +81,11 @@ test('a trailer that the player refuses offers YouTube instead', async () => {
 });
 
 test('a movie opens offline however old its copy is', async () => {
-  const phone = await openInception();
+  const phone = new Phone();
+  phone.clock.offsetMs = -400 * DAY;
+  await openInception(phone);
+  phone.clock.offsetMs = 0;
   phone.connectivity.setOnline(false);
-  phone.clock.offsetMs = 400 * DAY;
 
   restartApp(phone);
   await tap(/^Inception/);

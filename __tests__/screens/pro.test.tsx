@@ -29,6 +29,24 @@ test.each([
   },
 );
 
+test('a Pro user who was away for a month sees no ad while Pro is verified', async () => {
+  const phone = await proPhone();
+  const { pro } = phone.app.stores;
+  pro.setState({
+    entitlement: {
+      ...pro.getState().entitlement,
+      lastVerified: Date.now() - 30 * DAY,
+    },
+  });
+  const AdBanner = jest.fn(() => null);
+
+  showApp(phone.launch(), { AdBanner });
+  await tap('Settings');
+  await screen.findByText('Active');
+
+  expect(AdBanner).not.toHaveBeenCalled();
+});
+
 describe('with the store unreachable', () => {
   async function adRendersAfter(days) {
     const phone = await proPhone();

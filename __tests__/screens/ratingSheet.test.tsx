@@ -26,7 +26,7 @@ test('a screen reader can set the slider', async () => {
   await tap('Rate');
   await tap('8, Great', 'radio');
 
-  const slider = screen.getByRole('slider', { name: 'Score out of 10' });
+  const slider = screen.getByRole('adjustable', { name: 'Score out of 10' });
   fireEvent(slider, 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
+import { LinkLostPrompt } from '../components/account/LinkLostPrompt';
 import { LinkAccountScreen } from '../screens/account/LinkAccountScreen';
 import { SectionScreen } from '../screens/discover/SectionScreen';
 import { ListFormScreen } from '../screens/lists/ListFormScreen';
@@ -52,6 +53,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
+      <LinkLostPrompt />
     </NavigationContainer>
   );
 }

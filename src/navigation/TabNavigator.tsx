@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LinkLostPrompt } from '../components/account/LinkLostPrompt';
 import { TabIcon } from '../components/ui/layout/TabIcon';
 import { useOpenTappedReminder } from '../hooks/reminders/useOpenTappedReminder';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
@@ -34,39 +33,36 @@ export function TabNavigator(): ReactElement {
   useOpenTappedReminder();
 
   return (
-    <>
-      <Tab.Navigator
-        screenOptions={{
-          headerShown: false,
-          tabBarActiveTintColor: colors.onSurface,
-          tabBarInactiveTintColor: colors.onSurfaceVariant,
-          tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: { ...fonts.labelMedium, marginTop: spacing.xs },
-          tabBarStyle: {
-            height: BAR_HEIGHT + insets.bottom,
-            paddingTop: spacing.sm,
-            borderTopWidth: 0,
-            backgroundColor: colors.elevation.level2,
-          },
-        }}
-      >
-        <Tab.Screen
-          name="Discover"
-          component={DiscoverScreen}
-          options={tabOptions(t('discover.title'), 'compass-outline')}
-        />
-        <Tab.Screen
-          name="Search"
-          component={SearchScreen}
-          options={tabOptions(t('search.title'), 'magnify')}
-        />
-        <Tab.Screen
-          name="Lists"
-          component={ListsScreen}
-          options={tabOptions(t('lists.title'), 'bookmark-multiple-outline')}
-        />
-      </Tab.Navigator>
-      <LinkLostPrompt />
-    </>
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.onSurface,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { ...fonts.labelMedium, marginTop: spacing.xs },
+        tabBarStyle: {
+          height: BAR_HEIGHT + insets.bottom,
+          paddingTop: spacing.sm,
+          borderTopWidth: 0,
+          backgroundColor: colors.elevation.level2,
+        },
+      }}
+    >
+      <Tab.Screen
+        name="Discover"
+        component={DiscoverScreen}
+        options={tabOptions(t('discover.title'), 'compass-outline')}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={tabOptions(t('search.title'), 'magnify')}
+      />
+      <Tab.Screen
+        name="Lists"
+        component={ListsScreen}
+        options={tabOptions(t('lists.title'), 'bookmark-multiple-outline')}
+      />
+    </Tab.Navigator>
   );
 }

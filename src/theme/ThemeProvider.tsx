@@ -9,7 +9,7 @@ export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 const LIGHT = { ...MD3LightTheme, colors: lightColors };
 const DARK = { ...MD3DarkTheme, colors: darkColors };
 
-// Paper's default would bundle the icon font a second time.
+// Icons only decorate: the control around each one carries the label.
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => (
     <MaterialDesignIcons

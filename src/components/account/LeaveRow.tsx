@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useUnsentChanges } from '../../hooks/sync/useSync';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNotice, useNoticeOfFailure } from '../../hooks/useNotice';
@@ -20,6 +21,9 @@ export function LeaveRow({ how, icon, detail }: LeaveRowProps): ReactElement {
   const isOnline = useIsOnline();
   const showNotice = useNotice();
   const unsent = useUnsentChanges().length;
+  const unsentWarning =
+    unsent > 0 ? t('account.unsentWarning', { count: unsent }) : undefined;
+  const isLinked = useAccount() !== null;
   const [isAsking, setIsAsking] = useState(false);
   const leaving = useMutation({
     mutationFn: account[how],
@@ -42,11 +46,7 @@ export function LeaveRow({ how, icon, detail }: LeaveRowProps): ReactElement {
         <ConfirmDialog
           title={t(`account.${how}.question`)}
           text={t(`account.${how}.text`)}
-          warning={
-            unsent > 0
-              ? t('account.unsentWarning', { count: unsent })
-              : undefined
-          }
+          warning={isLinked ? unsentWarning : t('account.unlinkedWarning')}
           confirmLabel={t(`account.${how}.confirm`)}
           onConfirm={() => leaving.mutate()}
           onCancel={() => setIsAsking(false)}

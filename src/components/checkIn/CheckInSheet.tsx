@@ -57,6 +57,8 @@ export function CheckInSheet({
       {!isOnline && <Caption>{t('common.needsConnection')}</Caption>}
       <Button
         mode="contained"
+        // Its longer label must fit on the one line that Paper gives it.
+        maxFontSizeMultiplier={1.3}
         loading={checkIn.isPending}
         disabled={!isOnline || isTooLong || checkIn.isPending}
         onPress={() =>

@@ -17,11 +17,15 @@ function initialsOf(name: string): string {
   return initials.slice(0, 2).join('');
 }
 
+function spokenName({ name, character }: CastMember): string {
+  return character ? `${name}, ${character}` : name;
+}
+
 function CastCard({ name, character, photoUrl }: CastMember): ReactElement {
   const styles = useStyles(stylesFor);
   return (
-    <View accessible style={styles.card}>
-      <View aria-hidden style={styles.photo}>
+    <View style={styles.card}>
+      <View style={styles.photo}>
         <Text
           variant="titleLarge"
           maxFontSizeMultiplier={1}
@@ -57,20 +61,23 @@ export function CastCarousel({
   return (
     <>
       <Heading title={t('movie.cast')} />
-      <Carousel
-        data={cast}
-        renderItem={({ item }) => <CastCard {...item} />}
-        itemSize={CARD_WIDTH * fontScale}
-        loop={false}
-        overscrollEnabled={false}
-        snapMode="none"
-        // Leaves vertical drags to the page.
-        onConfigurePanGesture={pan => pan.activeOffsetX([-10, 10])}
-        style={[
-          styles.carousel,
-          { height: PHOTO_SIZE + TEXT_HEIGHT * fontScale },
-        ]}
-      />
+      {/* The carousel hides all but one card from screen readers. */}
+      <View accessible aria-label={cast.map(spokenName).join('. ')}>
+        <Carousel
+          data={cast}
+          renderItem={({ item }) => <CastCard {...item} />}
+          itemSize={CARD_WIDTH * fontScale}
+          loop={false}
+          overscrollEnabled={false}
+          snapMode="none"
+          // Leaves vertical drags to the page.
+          onConfigurePanGesture={pan => pan.activeOffsetX([-10, 10])}
+          style={[
+            styles.carousel,
+            { height: PHOTO_SIZE + TEXT_HEIGHT * fontScale },
+          ]}
+        />
+      </View>
     </>
   );
 }

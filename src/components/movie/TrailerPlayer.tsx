@@ -21,7 +21,7 @@ export function TrailerPlayer({
   const { t } = useTranslation();
   const { WebView, device } = useRuntime().services;
   const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(!isOnline);
 
   /** Links in the player, such as YouTube's logo, open outside it. */
   function mayOpen(url: string): boolean {
@@ -31,7 +31,7 @@ export function TrailerPlayer({
     return isPlayerAddress(url);
   }
 
-  if (hasFailed || !isOnline) {
+  if (hasFailed) {
     return (
       <Message
         icon="video-off-outline"

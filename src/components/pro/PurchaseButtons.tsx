@@ -22,7 +22,7 @@ export function PurchaseButtons(): ReactElement {
         <Caption isError>{describe(failureOf(purchase.error))}</Caption>
       )}
       {purchase.data && (
-        <Caption role="alert">{t(`pro.outcomes.${purchase.data}`)}</Caption>
+        <Caption isNews>{t(`pro.outcomes.${purchase.data}`)}</Caption>
       )}
       {(['buy', 'restore'] as const).map(how => (
         <Button

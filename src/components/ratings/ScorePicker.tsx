@@ -42,7 +42,7 @@ export function ScorePicker({
     <View>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('rating.score')}
         aria-valuetext={score ? `${score}, ${word}` : word}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

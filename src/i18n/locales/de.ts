@@ -140,6 +140,8 @@ export const de: Messages = {
     signIn: 'Bei Trakt anmelden',
     notLinked: 'Nicht verknüpft',
     linkedAs: 'Verknüpft als {{username}}',
+    unlinkedWarning:
+      'Wenn auch die Daten eines früher verknüpften Trakt-Kontos gelöscht werden sollen, verknüpfe es zuerst erneut.',
     unsentWarning_one:
       '{{count, number}} Änderung ist nicht bei Trakt angekommen und geht verloren.',
     unsentWarning_other:

@@ -130,6 +130,8 @@ export const en = {
     signIn: 'Sign in to Trakt',
     notLinked: 'Not linked',
     linkedAs: 'Linked as {{username}}',
+    unlinkedWarning:
+      'To also delete what we hold for a Trakt account that you linked before, link it again first.',
     unsentWarning_one:
       '{{count, number}} change has not reached Trakt and will be lost.',
     unsentWarning_other:

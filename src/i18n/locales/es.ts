@@ -138,6 +138,8 @@ export const es: Messages = {
     signIn: 'Inicia sesión en Trakt',
     notLinked: 'Sin vincular',
     linkedAs: 'Vinculada como {{username}}',
+    unlinkedWarning:
+      'Para eliminar también los datos de una cuenta de Trakt que vinculaste antes, vuelve a vincularla primero.',
     unsentWarning_one:
       '{{count, number}} cambio no ha llegado a Trakt y se perderá.',
     unsentWarning_other:

@@ -138,6 +138,8 @@ export const fr: Messages = {
     signIn: 'Connexion à Trakt',
     notLinked: 'Non associé',
     linkedAs: 'Compte associé : {{username}}',
+    unlinkedWarning:
+      'Pour supprimer aussi les données d’un compte Trakt associé auparavant, associez-le d’abord à nouveau.',
     unsentWarning_one:
       '{{count, number}} modification n’est pas parvenue à Trakt et sera perdue.',
     unsentWarning_other:

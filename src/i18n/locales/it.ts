@@ -138,6 +138,8 @@ export const it: Messages = {
     signIn: 'Accedi a Trakt',
     notLinked: 'Non collegato',
     linkedAs: 'Collegato come {{username}}',
+    unlinkedWarning:
+      'Per eliminare anche i dati di un account Trakt collegato in passato, prima collegalo di nuovo.',
     unsentWarning_one:
       '{{count, number}} modifica non è arrivata a Trakt e andrà persa.',
     unsentWarning_other:

@@ -138,6 +138,8 @@ export const pt: Messages = {
     signIn: 'Iniciar sessão no Trakt',
     notLinked: 'Não associada',
     linkedAs: 'Associada como {{username}}',
+    unlinkedWarning:
+      'Para eliminar também os dados de uma conta Trakt que já associaste, volta a associá-la primeiro.',
     unsentWarning_one:
       '{{count, number}} alteração não chegou ao Trakt e vai perder-se.',
     unsentWarning_other:

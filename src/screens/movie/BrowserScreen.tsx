@@ -13,7 +13,7 @@ export function BrowserScreen({ route }: ScreenProps<'Browser'>): ReactElement {
   const { url, title } = route.params;
   const { WebView, device } = useRuntime().services;
   const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(!isOnline);
 
   const openOutside = (
     <Appbar.Action
@@ -29,7 +29,7 @@ export function BrowserScreen({ route }: ScreenProps<'Browser'>): ReactElement {
 
   return (
     <Screen title={title} actions={openOutside}>
-      {hasFailed || !isOnline ? (
+      {hasFailed ? (
         <Message
           icon="web-off"
           title={t('browser.failed')}

@@ -40,12 +40,14 @@ export const notifier: Notifier = {
     const channelId = await notifee.createChannel({
       id: CHANNEL_ID,
       name: title,
+      sound: 'default',
     });
     await notifee.createTriggerNotification(
       {
         id,
         title,
         body: Platform.OS === 'android' ? asHtml(body) : body,
+        ios: { sound: 'default' },
         android: {
           channelId,
           smallIcon: 'ic_stat_reeltally',

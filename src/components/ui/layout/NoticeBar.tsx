@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { SECOND } from '../../../../contract/time';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 const SHOWN_FOR_MS = 8 * SECOND;
@@ -13,6 +14,7 @@ export function NoticeBar(): ReactElement | null {
   const { notice } = useRuntime().stores;
   const current = useStore(notice, state => state.current);
   const isFocused = useIsFocused();
+  useAnnouncement(isFocused ? current?.text : undefined);
 
   // Timed here, because Paper's timer does not start over for a new message.
   useEffect(() => {

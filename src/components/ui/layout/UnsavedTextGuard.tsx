@@ -24,7 +24,10 @@ export function UnsavedTextGuard({
         title={t('common.unsavedQuestion')}
         text={t('common.unsavedText')}
         confirmLabel={t('common.discard')}
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          setLeaving(null);
+          navigation.dispatch(leaving);
+        }}
         onCancel={() => setLeaving(null)}
       />
     )

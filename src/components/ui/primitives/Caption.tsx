@@ -1,25 +1,28 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native-paper';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useColors } from '../../../theme';
 
 interface CaptionProps extends TextProps<never> {
-  /** Colours it as an error, and has screen readers announce it. */
   isError?: boolean;
+  /** Has screen readers announce it, as they do any error. */
+  isNews?: boolean;
 }
 
 /** Supporting text. */
 export function Caption({
   isError,
+  isNews = isError,
   style,
   ...props
 }: CaptionProps): ReactElement {
   const colors = useColors();
   const color = isError ? colors.error : colors.onSurfaceVariant;
+  useAnnouncement(isNews ? String(props.children) : undefined);
   return (
     <Text
       variant="bodyMedium"
-      role={isError ? 'alert' : undefined}
-      accessibilityLiveRegion={isError ? 'polite' : undefined}
+      accessibilityLiveRegion={isNews ? 'polite' : undefined}
       style={[{ color }, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { spacing, useColors } from '../../../theme';
 import { Button } from './Button';
 import { Caption } from './Caption';
@@ -26,8 +26,11 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // A native modal, unlike Paper's portal, keeps TalkBack inside the dialog.
   return (
-    <Portal>
+    <Modal transparent onRequestClose={onCancel}>
       <Dialog visible onDismiss={onCancel}>
         <Dialog.Title>{title}</Dialog.Title>
         <Dialog.Content style={styles.content}>
@@ -41,7 +44,7 @@ export function ConfirmDialog({
           </Button>
         </Dialog.Actions>
       </Dialog>
-    </Portal>
+    </Modal>
   );
 }
 
