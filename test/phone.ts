@@ -116,3 +116,9 @@ export async function linkedPhone(
   const trakt = await createTraktAccount(...options);
   return { trakt, phone: await new Phone().launch().link(trakt) };
 }
+
+export async function proPhone() {
+  const phone = new Phone().launch();
+  await phone.app.pro.buy();
+  return phone;
+}

@@ -1,13 +1,7 @@
 import { WEEK } from '../../contract/time';
-import { Phone } from '../../test/phone';
+import { Phone, proPhone } from '../../test/phone';
 import { serverFirestore } from '../../test/server';
 import { daysFromNow, findMovie } from '../../test/standIn';
-
-async function proPhone() {
-  const phone = new Phone().launch();
-  await phone.app.pro.buy();
-  return phone;
-}
 
 async function showtimes(phone, fields = {}) {
   return phone.app.api.call('showtimes', {

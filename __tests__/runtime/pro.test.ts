@@ -2,17 +2,11 @@ import { proEndsAt } from '../../contract/entitlement';
 import { WEEK } from '../../contract/time';
 import { postJson } from '../../dev/standIn/controlClient';
 import { eventually } from '../../test/eventually';
-import { Phone } from '../../test/phone';
+import { Phone, proPhone } from '../../test/phone';
 import { serverFirestore } from '../../test/server';
 import { addFault, createTraktAccount, TILL_URL } from '../../test/standIn';
 
 const proOf = phone => phone.app.stores.pro.getState();
-
-async function proPhone() {
-  const phone = new Phone().launch();
-  await phone.app.pro.buy();
-  return phone;
-}
 
 async function isProOnServer(phone) {
   const user = await serverFirestore().doc(`users/${phone.uid}`).get();

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DAY } from '../../contract/time';
-import { Phone } from '../../test/phone';
+import { Phone, proPhone } from '../../test/phone';
 import { showApp, tap, typeInto } from '../../test/screens';
 import { control } from '../../test/standIn';
-
-async function proPhone() {
-  const phone = new Phone().launch();
-  await phone.app.pro.buy();
-  return phone;
-}
 
 test.each([
   ['Buy', 'cancelled', /was cancelled/],

@@ -26,3 +26,11 @@ export function createBrowserNotifier(storage: Storage): MemoryNotifier {
   };
   return notifier;
 }
+
+/** A closing sheet hands focus back to a row that its list may have reused far away. */
+export function stopFocusFromScrolling(): void {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function (this: HTMLElement): void {
+    focus.call(this, { preventScroll: true });
+  };
+}

@@ -9,7 +9,11 @@ import { createDevice } from '../../src/services/phone/device';
 import { cacheStorage, storage } from '../../src/services/phone/storage';
 import type { Ports } from '../addresses';
 import { createDevSetup } from '../services/devServices';
-import { browserLocation, createBrowserNotifier } from './browserServices';
+import {
+  browserLocation,
+  createBrowserNotifier,
+  stopFocusFromScrolling,
+} from './browserServices';
 import { showControls } from './controls';
 import { FrameWebView } from './FrameWebView';
 
@@ -22,6 +26,7 @@ const device = {
   openSystemSettings: notifier.requestPermission,
 };
 const controls = showControls(dev.switches, notifier);
+stopFocusFromScrolling();
 
 registerApp({
   ...dev.services,

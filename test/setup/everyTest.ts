@@ -10,3 +10,10 @@ globalThis.fetch = (input, init) => {
   request.headers.set('Connection', 'close');
   return keepAliveFetch(request);
 };
+
+// Firestore and React Query leave long timers behind, which would keep Jest from exiting.
+const holdingTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...args) => {
+  const timer = holdingTimeout(callback, delayMs, ...args);
+  return delayMs > 250 ? timer.unref() : timer;
+};

@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () =>
@@ -19,12 +18,4 @@ beforeEach(() => {
 // react-native-modal reads this, and React Native's getter warns that it is deprecated.
 Object.defineProperty(require('react-native'), 'InteractionManager', {
   value: { createInteractionHandle: () => 1, clearInteractionHandle() {} },
-});
-
-// React Query's five-minute clean-up timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
 });

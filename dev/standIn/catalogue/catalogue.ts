@@ -1,5 +1,5 @@
+import { addDays } from '../../../contract/time';
 import { buildFilm } from './buildFilm';
-import { addDays } from './days';
 import { buildFiller } from './filler';
 import { isReleasedBy, type Film } from './film';
 import { FIRST_TRAKT_ID, freshTraktId, fromInventedId } from './ids';

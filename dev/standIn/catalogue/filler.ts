@@ -1,6 +1,6 @@
+import { addDays } from '../../../contract/time';
 import { buildFilm } from './buildFilm';
 import { cycle } from './cycle';
-import { addDays } from './days';
 import type { Film } from './film';
 import { GENRES, type Genre } from './genres';
 import { FIRST_TRAKT_ID } from './ids';

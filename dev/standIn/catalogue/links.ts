@@ -1,5 +1,5 @@
+import { foldText } from '../../../contract/text';
 import type { Film } from './film';
-import { foldText } from './text';
 
 export function rottenTomatoesPage(film: Film): string {
   const name = foldText(film.title).replaceAll(' ', '_');

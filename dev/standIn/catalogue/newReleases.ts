@@ -1,6 +1,6 @@
+import { addDays } from '../../../contract/time';
 import { buildFilm } from './buildFilm';
 import { NEW_RELEASES } from './data/newReleases';
-import { addDays } from './days';
 import type { Film } from './film';
 import { FIRST_TRAKT_ID } from './ids';
 import { samplePress } from './samplePress';

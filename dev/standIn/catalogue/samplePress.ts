@@ -1,5 +1,5 @@
+import { addDays } from '../../../contract/time';
 import { cycle } from './cycle';
-import { addDays } from './days';
 import type { Film, Review, Scores } from './film';
 import { samplePerson } from './samplePeople';
 import { slugify } from './text';

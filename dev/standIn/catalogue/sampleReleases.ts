@@ -1,4 +1,4 @@
-import { addDays } from './days';
+import { addDays } from '../../../contract/time';
 import { RELEASE_TYPE, type Release } from './film';
 import { COUNTRIES } from './locales';
 

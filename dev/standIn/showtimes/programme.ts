@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
-import { addDays } from '../catalogue/days';
+import { addDays } from '../../../contract/time';
 import { RELEASE_TYPE, type Film } from '../catalogue/film';
 import type { Cinema } from './cinemas';
 

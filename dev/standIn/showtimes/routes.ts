@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
+import { foldText } from '../../../contract/text';
 import type { Catalogue } from '../catalogue/catalogue';
 import { COUNTRIES } from '../catalogue/locales';
-import { foldText } from '../catalogue/text';
 import { STAND_IN_CREDENTIALS } from '../credentials';
 import { CINEMAS } from './cinemas';
 import { CITIES } from './cities';

@@ -1,5 +1,5 @@
+import { foldText } from '../../../contract/text';
 import type { Film } from '../catalogue/film';
-import { foldText } from '../catalogue/text';
 
 const ESCAPED_CHARACTER = /\\./g;
 const OPERATOR = /[:\-!()"*?/]/;

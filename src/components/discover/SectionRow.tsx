@@ -13,7 +13,8 @@ import { Caption } from '../ui/primitives/Caption';
 import { Panel } from '../ui/primitives/Panel';
 import { Shimmer } from '../ui/primitives/Shimmer';
 
-const CARD_WIDTH = 128;
+/** Leaves part of a card in view on any phone, to show that the row scrolls. */
+const CARD_WIDTH = 138;
 const CARDS_IN_VIEW = 4;
 
 function SectionMovies({ query }: Pick<SectionResult, 'query'>): ReactElement {

@@ -9,6 +9,7 @@ import { useFailureText } from '../../hooks/useFailureText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { hasFailed } from '../../modules/sync/queuedChange';
 import { Banner } from '../ui/layout/Banner';
+import { FailedChangesBanner } from './FailedChangesBanner';
 
 /** The one thing about sync that the user most needs to know, if there is one. */
 export function SyncBanner(): ReactElement | null {
@@ -19,7 +20,6 @@ export function SyncBanner(): ReactElement | null {
   const describe = useFailureText();
   const isFirstSync = useIsFirstSync();
   const unsent = useUnsentChanges();
-  const failedCount = unsent.filter(hasFailed).length;
 
   const review = {
     label: t('sync.review'),
@@ -34,11 +34,8 @@ export function SyncBanner(): ReactElement | null {
     problem?.reason === 'linkUnconfirmed' ||
     problem?.reason === 'signInRequired';
 
-  if (failedCount > 0 && !needsNewLink) {
-    const title = t('sync.failedCount', { count: failedCount });
-    return (
-      <Banner tone="error" icon="sync-alert" title={title} action={review} />
-    );
+  if (unsent.some(hasFailed) && !needsNewLink) {
+    return <FailedChangesBanner />;
   }
   if (problem) {
     return (

@@ -20,6 +20,7 @@ export async function updateReleaseDates(
   store: SavedState['releaseDates'],
   call: Call,
   { tmdbIds, country, isCoveredByJob, now }: Need,
+  onProgress: () => void,
 ): Promise<void> {
   const saved =
     store.getState().country === country ? store.getState() : NO_RELEASE_DATES;
@@ -37,6 +38,7 @@ export async function updateReleaseDates(
       const reply = await call('releaseDates', request);
       checkTimes.push(reply.checkedAt);
       store.setState(({ films }) => ({ films: { ...films, ...reply.films } }));
+      onProgress();
     }
   }
 

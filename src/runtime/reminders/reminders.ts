@@ -86,14 +86,17 @@ export function createReminders(parts: Parts): Reminders {
   }
 
   async function fetchDates(): Promise<void> {
-    await updateReleaseDates(stores.releaseDates, api.call, {
+    const need = {
       tmdbIds: watchlistIn(stores).flatMap(movie => movie.tmdbId ?? []),
       country: localisation.store.getState().locale.country,
       isCoveredByJob: areRemindersOn(stores),
       now: clock.now(),
-    }).catch(() => {
+    };
+    try {
+      await updateReleaseDates(stores.releaseDates, api.call, need, reschedule);
+    } catch {
       // The saved dates serve until the next refresh.
-    });
+    }
   }
 
   async function update(): Promise<void> {

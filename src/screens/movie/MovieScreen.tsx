@@ -11,6 +11,7 @@ import {
   ScoreStripPlaceholder,
 } from '../../components/movie/ScoreStrip';
 import { TrailerRow } from '../../components/movie/TrailerRow';
+import { FailedChangesBanner } from '../../components/sync/FailedChangesBanner';
 import { FailureMessage } from '../../components/ui/domain/FailureMessage';
 import { ArtworkPage } from '../../components/ui/layout/ArtworkPage';
 import { Screen } from '../../components/ui/layout/Screen';
@@ -49,6 +50,7 @@ export function MovieScreen({ route }: ScreenProps<'Movie'>): ReactElement {
           </View>
         )}
       </ArtworkPage>
+      <FailedChangesBanner />
     </Screen>
   );
 }

@@ -4,10 +4,9 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { groupBy } from '../../../contract/collections';
 import { DatesCountry } from '../../components/reminders/DatesCountry';
 import { ReleaseRow } from '../../components/reminders/ReleaseRow';
-import { Banner } from '../../components/ui/layout/Banner';
+import { WeekNote } from '../../components/reminders/WeekNote';
 import { Heading } from '../../components/ui/layout/Heading';
 import { Screen } from '../../components/ui/layout/Screen';
-import { Message } from '../../components/ui/primitives/Message';
 import { useOutlook } from '../../hooks/reminders/useOutlook';
 import { useFormats, useToday } from '../../hooks/settings/useLocale';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -39,28 +38,8 @@ export function ThisWeekScreen(): ReactElement {
     },
   ].filter(section => section.data.length > 0);
 
-  const count = outlook.watchlistSize;
-  const quietWeek = (
-    <Message
-      icon="calendar-blank-outline"
-      title={t('thisWeek.quiet')}
-      text={
-        count > 0
-          ? t('reminder.waiting', { count })
-          : t('lists.emptyHints.watchlist')
-      }
-    />
-  );
-
   return (
     <Screen title={t('thisWeek.title')}>
-      {outlook.undatedCount > 0 && (
-        <Banner
-          tone="neutral"
-          icon="calendar-sync-outline"
-          title={t('thisWeek.undated', { count: outlook.undatedCount })}
-        />
-      )}
       <SectionList
         sections={sections}
         keyExtractor={({ movie, kind }) => `${movie.id} ${kind}`}
@@ -78,7 +57,7 @@ export function ThisWeekScreen(): ReactElement {
           sync.refresh().then(reminders.refresh),
         )}
         ListHeaderComponent={
-          byDay.size === 0 && outlook.undatedCount === 0 ? quietWeek : null
+          <WeekNote outlook={outlook} isQuiet={byDay.size === 0} />
         }
         ListFooterComponent={
           <View style={styles.footer}>
