@@ -45,7 +45,7 @@ export const scoresSchema = z.record(
 );
 export type Scores = z.infer<typeof scoresSchema>;
 
-export const castMemberSchema = z.object({
+const castMemberSchema = z.object({
   name: z.string(),
   character: z.string().nullable(),
   photoUrl: webAddressSchema.nullable(),

@@ -62,17 +62,18 @@ export function createLibraryRows(firestore: Firestore): LibraryRows {
     { uid, after, upTo }: RevisionRange,
     read: (rows: Query) => Promise<T>,
   ): Promise<T[]> {
-    const results: T[] = [];
-    for (const name of ROW_COLLECTIONS) {
+    const reads = ROW_COLLECTIONS.map(name => {
       const rows = query(
         collection(firestore, 'users', uid, name),
         where('revision', '>', after),
         where('revision', '<=', upTo),
         orderBy('revision'),
       );
-      results.push(await read(rows));
-    }
-    return results;
+      return read(rows);
+    });
+    // If one fails, the others must end too before sync moves on to newer rows.
+    await Promise.allSettled(reads);
+    return Promise.all(reads);
   }
 
   return {

@@ -8,7 +8,7 @@ export type MovieSort = (typeof MOVIE_SORTS)[number];
 
 type Compare<T> = (a: T, b: T) => number;
 
-export function dateOf(entry: MovieEntry): number | null {
+function dateOf(entry: MovieEntry): number | null {
   return entry.kind === 'rating' ? entry.ratedAt : entry.addedAt;
 }
 
