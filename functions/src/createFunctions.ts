@@ -24,11 +24,11 @@ import { syncAccount } from './sync/syncAccount';
 /** Per function. Anyone can call them, so this bounds the bill. */
 const MAX_INSTANCES = 20;
 
-/** Room for a few 20,000-film libraries at once; see docs/performance.md. */
+/** Room for each concurrent call to hold a 20,000-film library; see docs/performance.md. */
 const WHOLE_LIBRARY = {
   memory: '2GiB',
   timeoutSeconds: 300,
-  concurrency: 16,
+  concurrency: 8,
 } as const;
 
 export function createFunctions({
