@@ -1,7 +1,7 @@
-import { foldText } from '../../../contract/text';
 import type { Film } from './film';
+import { plainWords } from './text';
 
 export function rottenTomatoesPage(film: Film): string {
-  const name = foldText(film.title).replaceAll(' ', '_');
+  const name = plainWords(film.title).replaceAll(' ', '_');
   return `https://www.rottentomatoes.com/m/${name}`;
 }

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
-import { foldText } from '../../../contract/text';
 import type { Catalogue } from '../catalogue/catalogue';
 import { COUNTRIES } from '../catalogue/locales';
+import { plainWords } from '../catalogue/text';
 import { STAND_IN_CREDENTIALS } from '../credentials';
 import { CINEMAS } from './cinemas';
 import { CITIES } from './cities';
@@ -59,11 +59,11 @@ export function showtimesRoutes(catalogue: Catalogue): Hono {
 
   app.get('/cities', c => {
     const countries = requestedCountries(c);
-    const wanted = foldText(c.req.query('query') ?? '');
+    const wanted = plainWords(c.req.query('query') ?? '');
     const cities = CITIES.filter(
       city =>
         countries.includes(city.country) &&
-        foldText(city.name).includes(wanted),
+        plainWords(city.name).includes(wanted),
     );
     return c.json({ cities: cities.map(cityJson) });
   });

@@ -1,5 +1,5 @@
-import { foldText } from '../../../contract/text';
 import type { Film } from '../catalogue/film';
+import { plainWords } from '../catalogue/text';
 
 const ESCAPED_CHARACTER = /\\./g;
 const OPERATOR = /[:\-!()"*?/]/;
@@ -11,14 +11,14 @@ export function searchBroadly(films: Film[], query: string): Film[] {
     return [];
   }
   return films.filter(film => {
-    const words = foldText(film.title).split(' ');
+    const words = plainWords(film.title).split(' ');
     return wanted.every(start => words.some(word => word.startsWith(start)));
   });
 }
 
 export function searchExactly(films: Film[], query: string): Film[] {
   const wanted = searchText(query);
-  return films.filter(film => foldText(film.title) === wanted);
+  return films.filter(film => plainWords(film.title) === wanted);
 }
 
 /**
@@ -27,6 +27,6 @@ export function searchExactly(films: Film[], query: string): Film[] {
  */
 function searchText(query: string): string | null {
   const hasBareOperator = OPERATOR.test(query.replace(ESCAPED_CHARACTER, ''));
-  const text = foldText(query);
+  const text = plainWords(query);
   return hasBareOperator || text === '' ? null : text;
 }
