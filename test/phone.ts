@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 import type { MovieSummary } from '../contract/movie';
 import type { Coordinates } from '../contract/showtimes';
 import { TEST_PORTS } from '../dev/addresses';
@@ -18,6 +19,9 @@ import { createFakePush } from './fakes/fakePush';
 import { HastyClock } from './fakes/hastyClock';
 import { MemoryStorage } from './fakes/memoryStorage';
 import { createTraktAccount, signInAs, STAND_IN_URL } from './standIn';
+
+// On a busy machine a stream to the emulator can drop. Firestore warns, then reconnects.
+setLogLevel('error');
 
 /** A phone with the app on it. Its storage, sign-in and notifications outlast a restart. */
 export class Phone {
