@@ -1,4 +1,5 @@
 import { chunk } from '../../../contract/collections';
+import { FailureError } from '../../../contract/failure';
 import { MAX_RELEASE_LOOKUPS } from '../../../contract/releases';
 import { DAY, WEEK } from '../../../contract/time';
 import type { Call } from '../../api/client';
@@ -36,6 +37,10 @@ export async function updateReleaseDates(
     for (const someIds of chunk(ids, MAX_RELEASE_LOOKUPS)) {
       const request = { tmdbIds: someIds, country, changedSince };
       const reply = await call('releaseDates', request);
+      // Unlinking empties the store, and that watchlist must not come back into it.
+      if (store.getState().country !== country) {
+        throw new FailureError('notLinked');
+      }
       checkTimes.push(reply.checkedAt);
       store.setState(({ films }) => ({ films: { ...films, ...reply.films } }));
       onProgress();
