@@ -144,3 +144,29 @@ test('a list that Trakt cannot serve does not hold up a rating', async () => {
 
   expect(phone.rating(movie)).toBe('2 synced');
 });
+
+test('a website change to one list arrives after a sync that looked only at another', async () => {
+  const { phone, trakt } = await linkedPhone();
+  const [movie] = await fillerMovies(1);
+  // Young stamps are read again anyway, which would hide the fault.
+  const letStampsSettle = () => sleep(2100);
+  const remoteIds = [
+    await trakt.website('createList', 'Touched'),
+    await trakt.website('createList', 'Untouched'),
+  ];
+  await letStampsSettle();
+  await phone.app.sync.refresh();
+  const [touched, untouched] = phone.shelf('lists');
+  phone.connectivity.setOnline(false);
+  phone.app.library.remove(touched.entry);
+  await sleep(1000);
+  for (const remoteId of remoteIds) {
+    await trakt.website('addToList', remoteId, Number(movie.id));
+  }
+  await letStampsSettle();
+
+  phone.connectivity.setOnline(true);
+  await phone.app.sync.refresh();
+
+  expect(phone.shelf(untouched.entry.id)).toHaveLength(1);
+});

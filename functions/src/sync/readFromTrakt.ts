@@ -84,9 +84,14 @@ async function readListsAndTheirItems(
     }
   }
 
-  // This stamp covers the items too, so it is saved after all of them.
+  // This stamp covers every list's items too, and a batch reads only its own lists.
+  const { stamps, unsureAt } = run.state;
   const isSure =
-    wasSettled && lists.every(list => !run.state.unsureAt[list.entry.id]);
+    wasSettled &&
+    lists.every(
+      ({ entry, stampedAt }) =>
+        stamps[entry.id] === stampedAt && !unsureAt[entry.id],
+    );
   await saveState(run, markRead(run, 'lists', stamp, isSure));
 }
 
