@@ -1,8 +1,4 @@
-import {
-  type BrowserContextOptions,
-  chromium,
-  type Page,
-} from 'playwright-core';
+import { chromium, type Page } from 'playwright-core';
 import { HOST } from '../addresses';
 import { requireProgram } from '../backend/prerequisites';
 
@@ -14,10 +10,7 @@ export function findChromium(): string {
 }
 
 /** A page of phone size that can reach nothing but this computer. */
-export async function openPhonePage(
-  executablePath: string,
-  options: BrowserContextOptions = {},
-): Promise<Page> {
+export async function openPhonePage(executablePath: string): Promise<Page> {
   const browser = await chromium.launch({
     executablePath,
     args: [
@@ -30,7 +23,6 @@ export async function openPhonePage(
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    ...options,
   });
   // The first load waits for Vite to bundle the libraries.
   page.setDefaultTimeout(120_000);

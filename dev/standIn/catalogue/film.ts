@@ -1,6 +1,6 @@
+import type { Language } from '../../../contract/locale';
 import type { Art } from '../artwork/art';
 import type { Genre } from './genres';
-import type { Language } from './locales';
 
 export const RELEASE_TYPE = {
   premiere: 1,

@@ -1,4 +1,4 @@
-import type { Language } from './locales';
+import type { Language } from '../../../contract/locale';
 
 type GenreEntry = { tmdbId: number } & Record<Language, string>;
 

@@ -1,12 +1,16 @@
+import { SHOWTIMES_COUNTRIES } from '../../../contract/locale';
 import { addDays } from '../../../contract/time';
 import { RELEASE_TYPE, type Release } from './film';
-import { COUNTRIES } from './locales';
 
 const LONGEST_LAG_DAYS = 2;
 
 // Home releases cover only some countries, as thinly as TMDB's do.
 const STAGES = [
-  { type: RELEASE_TYPE.theatrical, afterDays: 0, countries: COUNTRIES },
+  {
+    type: RELEASE_TYPE.theatrical,
+    afterDays: 0,
+    countries: SHOWTIMES_COUNTRIES,
+  },
   {
     type: RELEASE_TYPE.digital,
     afterDays: 42,
@@ -33,5 +37,6 @@ export function sampleReleases(usOpening: string, seed: number): Release[] {
 function lagDays(country: string, seed: number): number {
   return country === 'US'
     ? 0
-    : (seed + COUNTRIES.indexOf(country)) % (LONGEST_LAG_DAYS + 1);
+    : (seed + SHOWTIMES_COUNTRIES.findIndex(code => code === country)) %
+        (LONGEST_LAG_DAYS + 1);
 }

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
+import { SHOWTIMES_COUNTRIES } from '../../../contract/locale';
 import type { Catalogue } from '../catalogue/catalogue';
-import { COUNTRIES } from '../catalogue/locales';
 import { plainWords } from '../catalogue/text';
 import { STAND_IN_CREDENTIALS } from '../credentials';
 import { CINEMAS } from './cinemas';
@@ -23,7 +23,9 @@ import {
 } from './showtimesQuery';
 
 // Keys are licensed by country. Leaving one out keeps that refusal in view.
-const LICENSED_COUNTRIES = COUNTRIES.filter(country => country !== 'CL');
+const LICENSED_COUNTRIES: string[] = SHOWTIMES_COUNTRIES.filter(
+  country => country !== 'CL',
+);
 
 const DEFAULT_WINDOW_DAYS = 7;
 
@@ -43,7 +45,7 @@ export function showtimesRoutes(catalogue: Catalogue): Hono {
 
   app.get('/countries', c =>
     c.json({
-      countries: COUNTRIES.map(country => ({
+      countries: SHOWTIMES_COUNTRIES.map(country => ({
         iso_code: country,
         is_access_granted: isLicensed(country),
       })),

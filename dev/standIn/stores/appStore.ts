@@ -2,7 +2,8 @@ import { generateKeyPairSync } from 'node:crypto';
 import { Hono } from 'hono';
 import { sign } from 'hono/jwt';
 import { z } from 'zod';
-import { APPLICATION_ID, type Purchase, type Purchases } from './purchase';
+import { APPLICATION_ID } from '../../../contract/entitlement';
+import { type Purchase, type Purchases } from './purchase';
 import { bearerToken, isAcceptableJwt } from './tokens';
 
 type Environment = 'Production' | 'Sandbox';

@@ -1,6 +1,7 @@
 import { Hono, type Context } from 'hono';
+import { APPLICATION_ID } from '../../../contract/entitlement';
 import type { AccessTokens } from './googleOAuth';
-import { APPLICATION_ID, type Purchase, type Purchases } from './purchase';
+import { type Purchase, type Purchases } from './purchase';
 import { bearerToken } from './tokens';
 
 const PURCHASES_PATH = `/applications/${APPLICATION_ID}/purchases`;

@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-/** The app's bundle id on the App Store and its package name on Google Play. */
-export const APPLICATION_ID = 'com.reeltally.app';
-
 export const orderSchema = z.object({
   store: z.enum(['appStore', 'googlePlay']),
   productId: z.string().min(1),

@@ -1,5 +1,5 @@
+import { LANGUAGES, type Language } from '../../../contract/locale';
 import type { Film } from '../catalogue/film';
-import { LANGUAGES, type Language } from '../catalogue/locales';
 
 const LOCALES: Record<
   Language,

@@ -1,8 +1,8 @@
+import { LANGUAGES, type Language } from '../../../contract/locale';
 import { imagePath } from '../artwork/paths';
 import { currentDay } from '../catalogue/days';
 import { isReleasedBy, type Film } from '../catalogue/film';
 import { GENRES } from '../catalogue/genres';
-import { LANGUAGES, type Language } from '../catalogue/locales';
 
 export function movieDetailsJson(film: Film, locale: string): object {
   const language = languageOf(locale) ?? 'en';

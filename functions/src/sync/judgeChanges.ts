@@ -13,7 +13,7 @@ export interface Judgement {
 }
 
 /** The later action wins. Clocks decide only when nothing surer can. */
-function isLaterThan(row: StoredRow, change: ReceivedChange): boolean {
+function isLaterThan(change: ReceivedChange, row: StoredRow): boolean {
   if (row.revision <= change.seenRevision) {
     return true;
   }
@@ -84,7 +84,7 @@ export async function judgeChanges(
       : [];
     const rivals = [row, ...items.filter(item => item.entry)];
 
-    if (rivals.some(rival => rival && !isLaterThan(rival, change))) {
+    if (rivals.some(rival => rival && !isLaterThan(change, rival))) {
       judgement.settled.push(settledAs(change, standing));
     } else if (row && deletesUnseenPlays(row, change)) {
       judgement.settled.push(failedWith(change, { reason: 'morePlays' }));

@@ -27,7 +27,13 @@ export async function updateReleaseDates(
     store.getState().country === country ? store.getState() : NO_RELEASE_DATES;
   const wanted = new Set(tmdbIds.map(String));
   const kept = Object.entries(saved.films).filter(([id]) => wanted.has(id));
-  store.setState({ ...saved, country, films: Object.fromEntries(kept) });
+  // The store is saved whole on each change, and most refreshes drop nothing.
+  if (
+    saved.country !== country ||
+    kept.length < Object.keys(saved.films).length
+  ) {
+    store.setState({ ...saved, country, films: Object.fromEntries(kept) });
+  }
 
   const checkTimes: number[] = [];
   async function fetchDates(

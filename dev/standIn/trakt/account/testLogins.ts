@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, HOUR, utcDay } from '../../../../contract/time';
+import { cycle } from '../../catalogue/cycle';
 import { isReleasedBy } from '../../catalogue/film';
 import type { TraktAccount } from './account';
 import type { TraktWorld } from './world';
@@ -32,7 +33,7 @@ export function fillLibrary(
     const { traktId } = world.catalogue.filler(index);
     const seenAt = world.now() - 90 * DAY - index * 4 * HOUR;
     account.addPlay(traktId, seenAt);
-    account.rate(traktId, SCORE_MIX[index % SCORE_MIX.length]!, seenAt);
+    account.rate(traktId, cycle(SCORE_MIX, index), seenAt);
   }
   for (let index = 0; index < watchlist; index++) {
     const { traktId } = world.catalogue.filler(ratings + index);
